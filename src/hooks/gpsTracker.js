@@ -1,0 +1,96 @@
+export const FIX_TIMEOUT_MS = 20_000;
+export const MAX_FIX_AGE_MS = 30_000;
+const RESTART_DELAY_MS = 5_000;
+
+const SEARCHING = { status: 'searching', fix: null };
+const TIMED_OUT = { status: 'timedOut', fix: null };
+
+/**
+ * @typedef {object} GpsState
+ * @property {'searching' | 'ready' | 'timedOut'} status
+ * @property {import('../context/services').GpsFix | null} fix Never older than `MAX_FIX_AGE_MS`.
+ */
+
+/**
+ * Creates the owner of the one position watch. The watch runs while anyone holds it.
+ * @param {import('../context/services').Services} services
+ */
+export const createGpsTracker = ({ location, clock }) => {
+  const listeners = new Set();
+  let state = SEARCHING;
+  let holderCount = 0;
+  let stopWatch;
+  let stateTimer;
+  let restartTimer;
+
+  const getAgeMs = (fix) => Math.max(0, clock.now() - fix.timestamp);
+
+  const setState = (nextState) => {
+    clearTimeout(stateTimer);
+    state = nextState;
+    if (holderCount > 0 && state.fix) {
+      stateTimer = setTimeout(() => setState(SEARCHING), MAX_FIX_AGE_MS - getAgeMs(state.fix));
+    } else if (holderCount > 0 && state === SEARCHING) {
+      stateTimer = setTimeout(() => setState(TIMED_OUT), FIX_TIMEOUT_MS);
+    }
+    listeners.forEach((listener) => listener());
+  };
+
+  // Both platforms start a watch with their cached fix, which may be from another site.
+  const handleFix = (fix) => {
+    if (getAgeMs(fix) <= MAX_FIX_AGE_MS) setState({ status: 'ready', fix });
+  };
+
+  // A watch that failed because location was switched off does not resume by itself.
+  const startWatch = () => {
+    stopWatch = location.watchPosition(handleFix, () => {
+      clearTimeout(restartTimer);
+      restartTimer = setTimeout(() => {
+        stopWatch();
+        startWatch();
+      }, RESTART_DELAY_MS);
+    });
+  };
+
+  const getFreshFix = () => (state.fix && getAgeMs(state.fix) <= MAX_FIX_AGE_MS ? state.fix : null);
+
+  const releaseWatch = () => {
+    holderCount -= 1;
+    if (holderCount > 0) return;
+    stopWatch();
+    clearTimeout(stateTimer);
+    clearTimeout(restartTimer);
+  };
+
+  const holdWatch = () => {
+    holderCount += 1;
+    if (holderCount === 1) {
+      setState(getFreshFix() ? state : SEARCHING);
+      startWatch();
+    }
+    return releaseWatch;
+  };
+
+  const subscribe = (listener) => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+
+  /** Resolves with a fresh fix, or with null once the search has timed out. */
+  const waitForFix = async () => {
+    holdWatch();
+    if (state.fix && !getFreshFix()) setState(SEARCHING);
+    if (state === SEARCHING) {
+      await new Promise((resolve) => {
+        const unsubscribe = subscribe(() => {
+          unsubscribe();
+          resolve();
+        });
+      });
+    }
+    releaseWatch();
+    return state.fix;
+  };
+
+  return { getState: () => state, subscribe, holdWatch, getFreshFix, waitForFix };
+};
