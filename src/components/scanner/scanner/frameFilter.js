@@ -2,47 +2,40 @@
 const REQUIRED_FRAME_COUNT = 2;
 // Bounds the wait for a neighboring code, so that continuous misreads cannot block a good one.
 const MAX_FRAME_COUNT = 5;
-// Decoding drops frames, so a code has left the view only after this long.
-export const CODE_EXPIRY_MS = 1_000;
+// The decoder misses a visible code in some frames, so one absence does not end an appearance.
+const EXPIRY_FRAME_COUNT = 15;
 
 /**
  * Creates a filter from camera frames to scans. A code is reported once per appearance, after
  * several frames agree on it; codes that appear together are reported together.
- * @returns {(codes: string[], now: number) => string[]} Takes one frame and returns its new codes.
+ * @returns {(codes: string[]) => string[]} Takes the codes of one frame and returns the new scans.
  */
 export const createFrameFilter = () => {
   const sightings = new Map();
+  let frameIndex = 0;
 
-  return (codes, now) => {
-    sightings.forEach(({ seenAt }, code) => {
-      if (Math.abs(now - seenAt) >= CODE_EXPIRY_MS) sightings.delete(code);
+  const getFrameCount = (code) => sightings.get(code)?.frameCount ?? 0;
+  const isConfirmed = (code) => getFrameCount(code) >= REQUIRED_FRAME_COUNT;
+
+  return (codes) => {
+    frameIndex += 1;
+    new Set(codes).forEach((code) => {
+      const frameCount = getFrameCount(code) + 1;
+      sightings.set(code, { ...sightings.get(code), frameCount, lastFrameIndex: frameIndex });
     });
-    const frameCodes = [...new Set(codes)];
-    frameCodes.forEach((code) => {
-      const sighting = sightings.get(code);
-      sightings.set(code, {
-        ...sighting,
-        frameCount: (sighting?.frameCount ?? 0) + 1,
-        seenAt: now,
-      });
+    sightings.forEach(({ lastFrameIndex }, code) => {
+      if (frameIndex - lastFrameIndex >= EXPIRY_FRAME_COUNT) sightings.delete(code);
     });
 
-    const getFrameCount = (code) => sightings.get(code).frameCount;
-    const confirmedCodes = [...sightings.keys()].filter(
-      (code) => !sightings.get(code).isReported && getFrameCount(code) >= REQUIRED_FRAME_COUNT,
+    const newCodes = [...sightings.keys()].filter(
+      (code) => isConfirmed(code) && !sightings.get(code).isReported,
     );
-    const hasUnconfirmedCode = frameCodes.some(
-      (code) => getFrameCount(code) < REQUIRED_FRAME_COUNT,
-    );
-    if (
-      hasUnconfirmedCode &&
-      confirmedCodes.every((code) => getFrameCount(code) < MAX_FRAME_COUNT)
-    ) {
-      return [];
-    }
-    confirmedCodes.forEach((code) => {
+    const isOverdue = newCodes.some((code) => getFrameCount(code) >= MAX_FRAME_COUNT);
+    if (!codes.every(isConfirmed) && !isOverdue) return [];
+
+    newCodes.forEach((code) => {
       sightings.get(code).isReported = true;
     });
-    return confirmedCodes;
+    return newCodes;
   };
 };
