@@ -1,0 +1,42 @@
+package model
+
+import (
+	"database/sql/driver"
+	"encoding/json"
+	"fmt"
+)
+
+// encodeJSONColumn returns a string, because the driver sends []byte as binary.
+func encodeJSONColumn(value any) (driver.Value, error) {
+	encoded, err := json.Marshal(value)
+	return string(encoded), err
+}
+
+// decodeJSONColumn leaves destination unchanged for a NULL source.
+func decodeJSONColumn(source, destination any) error {
+	switch content := source.(type) {
+	case nil:
+		return nil
+	case []byte:
+		return json.Unmarshal(content, destination)
+	default:
+		return fmt.Errorf("scan %T: expected []byte, got %T", destination, source)
+	}
+}
+
+// List is a slice that is stored as a JSON array, or as NULL when empty.
+type List[T any] []T
+
+// Value implements driver.Valuer.
+func (l List[T]) Value() (driver.Value, error) {
+	if len(l) == 0 {
+		return nil, nil
+	}
+	return encodeJSONColumn(l)
+}
+
+// Scan implements sql.Scanner. NULL becomes an empty slice, which encodes as [] in JSON.
+func (l *List[T]) Scan(source any) error {
+	*l = List[T]{}
+	return decodeJSONColumn(source, l)
+}

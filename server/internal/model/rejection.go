@@ -1,0 +1,31 @@
+package model
+
+import "time"
+
+// RejectionStatus is the review state of a rejected transaction.
+type RejectionStatus string
+
+// Review states.
+const (
+	RejectionPending     RejectionStatus = "pending"
+	RejectionResubmitted RejectionStatus = "resubmitted"
+	RejectionDismissed   RejectionStatus = "dismissed"
+)
+
+// RejectedTransaction is a refused payload that is kept for an administrator's review.
+// ProjectID is nil when the payload names no project of the tenant.
+type RejectedTransaction struct {
+	ID          ID              `db:"id"`
+	ProjectID   *ID             `db:"project_id"`
+	UnitID      string          `db:"unit_id"`
+	UserID      ID              `db:"user_id"`
+	DeviceID    *ID             `db:"device_id"`
+	Payload     []byte          `db:"payload"`
+	Code        string          `db:"code"`
+	Reason      string          `db:"reason"`
+	SkewSeconds int64           `db:"skew_seconds"`
+	ReceivedAt  time.Time       `db:"received_at"`
+	Status      RejectionStatus `db:"status"`
+	ReviewedBy  *ID             `db:"reviewed_by"`
+	ReviewedAt  *time.Time      `db:"reviewed_at"`
+}

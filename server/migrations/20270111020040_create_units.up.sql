@@ -1,0 +1,26 @@
+CREATE TABLE units (
+    tenant_id BINARY(16) NOT NULL,
+    project_id BINARY(16) NOT NULL,
+    id VARCHAR(128) NOT NULL,
+    -- The defaults serve the row that ingest inserts to lock a new unit.
+    unit_type_id BINARY(16) NOT NULL DEFAULT '',
+    status VARCHAR(64) NOT NULL DEFAULT 'new',
+    status_since DATETIME(3) NULL,
+    last_location_id BINARY(16) NULL,
+    last_tx_at DATETIME(3) NULL,
+    last_transaction_id BINARY(16) NULL,
+    last_tx_type_id BINARY(16) NULL,
+    dispatched_at DATETIME(3) NULL,
+    origin_location_id BINARY(16) NULL,
+    destination_location_id BINARY(16) NULL,
+    dispatched_quantity DECIMAL(18, 3) NULL,
+    dispatch_destination_id BINARY(16) NULL,
+    balance DECIMAL(30, 6) NULL,
+    overdue_at DATETIME(3) NULL,
+    checkpoint MEDIUMBLOB NULL,
+    updated_at DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
+    PRIMARY KEY (tenant_id, project_id, id),
+    KEY units_by_update (tenant_id, project_id, updated_at, id),
+    KEY units_in_transit (tenant_id, project_id, dispatched_at),
+    KEY units_by_overdue_time (tenant_id, project_id, overdue_at)
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
