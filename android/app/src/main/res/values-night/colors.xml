@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#0B1822</color>
+    <color name="primary">#7CC4F5</color>
+</resources>
