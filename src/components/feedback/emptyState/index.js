@@ -1,0 +1,31 @@
+import { ScrollView } from 'react-native';
+import { useStyles } from '../../../themes';
+import Button from '../../buttons/button';
+import RoundIcon from '../../lists/roundIcon';
+import AppText from '../../text/appText';
+import createStyles from './styles';
+
+/**
+ * Fills the space of absent content with the reason and the next action.
+ * @param {{ icon: import('react').ElementType, tone?: import('../../../themes').Tone,
+ *   title: string, message?: string, actionLabel?: string, onAction?: () => void }} props
+ */
+const EmptyState = ({ icon, tone, title, message, actionLabel, onAction }) => {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <RoundIcon icon={icon} tone={tone} size={104} />
+      <AppText role="heading" variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="mutedText" style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      {onAction && <Button label={actionLabel} style={styles.action} onPress={onAction} />}
+    </ScrollView>
+  );
+};
+
+export default EmptyState;

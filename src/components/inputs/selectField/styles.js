@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+export default (theme) =>
+  StyleSheet.create({
+    control: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      alignSelf: 'stretch',
+      gap: theme.spacing(2),
+      paddingHorizontal: theme.spacing(4),
+      paddingVertical: theme.spacing(3),
+    },
+    value: { flex: 1, fontSize: theme.typography.heading.fontSize },
+  });

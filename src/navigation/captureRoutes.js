@@ -1,0 +1,3 @@
+export const captureTabs = [];
+
+export const captureScreens = [];

@@ -1,0 +1,3 @@
+export const reviewTabs = [];
+
+export const reviewScreens = [];

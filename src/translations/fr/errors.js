@@ -1,0 +1,3 @@
+export default {
+  unknown: 'Un problème est survenu. Réessayez dans un instant.',
+};
