@@ -1,9 +1,8 @@
 /**
  * Orders one unit's transactions as the server does: by time, then ID, with each one's
  * predecessors first. A missing or cyclic `previousTransactionId` is ignored.
- * @template {{ id: string, capturedAt?: string, effectiveAt?: string,
- *   previousTransactionId?: string | null }} Transaction
- * @param {Transaction[]} transactions
+ * @template {{ id: string, previousTransactionId?: string | null }} Transaction
+ * @param {Transaction[]} transactions Each has an `effectiveAt` or a `capturedAt`.
  * @returns {Transaction[]}
  */
 export const orderChain = (transactions) => {

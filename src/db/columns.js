@@ -1,0 +1,35 @@
+// Decryption time grows with length, and most fields repeat a few UUIDs. A column is
+// `[values]` if its values are all equal or all distinct, else `[distinctValues, indexes]`.
+const encodeColumn = (values) => {
+  const distinctValues = [...new Set(values)];
+  if (distinctValues.length === 1 || distinctValues.length === values.length) {
+    return [distinctValues];
+  }
+  return [distinctValues, values.map((value) => distinctValues.indexOf(value))];
+};
+
+/**
+ * Encodes records as one dictionary-compressed column per field. An absent field becomes null.
+ * @param {object[]} records At least one.
+ * @param {string[]} fieldNames The first field's values must be distinct.
+ * @returns {unknown[][][]}
+ */
+export const encodeColumns = (records, fieldNames) =>
+  fieldNames.map((name) => encodeColumn(records.map((record) => record[name] ?? null)));
+
+/**
+ * Reverses `encodeColumns`.
+ * @param {unknown[][][]} columns
+ * @param {string[]} fieldNames
+ * @returns {object[]}
+ */
+export const decodeColumns = (columns, fieldNames) => {
+  const records = columns[0][0].map(() => ({}));
+  columns.forEach(([values, indexes], columnIndex) => {
+    const name = fieldNames[columnIndex];
+    for (let index = 0; index < records.length; index += 1) {
+      records[index][name] = values[indexes ? indexes[index] : index % values.length];
+    }
+  });
+  return records;
+};
