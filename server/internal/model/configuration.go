@@ -72,6 +72,11 @@ const (
 	TxOther    TxKind = "other"
 )
 
+// UsesStockpile reports whether transactions of kind k move material to or from a stockpile.
+func (k TxKind) UsesStockpile() bool {
+	return k == TxMerge || k == TxSplit
+}
+
 // Values of TxType.DestinationMode. An empty mode hides the destination in the app.
 const (
 	DestinationOptional = "optional"
