@@ -67,6 +67,8 @@ type Anomaly struct {
 	UpdatedBy        *ID           `json:"updatedBy,omitempty" db:"updated_by"`
 	OpenedAt         time.Time     `json:"openedAt" db:"opened_at"`
 	UpdatedAt        time.Time     `json:"updatedAt" db:"updated_at"`
+	// GroupCount is set in lists: the number of listed anomalies that share GroupKey.
+	GroupCount int `json:"groupCount,omitempty" db:"-"`
 }
 
 // Refresh sets the fields that depend on the time of reading.
