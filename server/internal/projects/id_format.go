@@ -2,19 +2,23 @@ package projects
 
 import (
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
+
+	"lodeline/internal/model"
 )
 
 // An ID format is a regular expression in a notation that an administrator can read: # is a
 // digit, @ a letter, * one or more of any character, and every other character stands for itself.
 var wildcardPatterns = map[rune]string{'#': `\d`, '@': `[A-Z]`, '*': `.+`}
 
-// patternToken matches one wildcard or literal of a pattern, with its repeat count.
+// patternToken matches a wildcard with its optional repeat count, or a literal.
 var patternToken = regexp.MustCompile(`^(?:(\\d|\[A-Z\])(?:\{(\d{1,2})\})?|(\.\+)|\\([[:punct:]])|([^\\.+*?()|\[\]{}^$]))`)
 
-// ConvertFormatsToPattern returns the regular expression that accepts an ID of any of formats.
-func ConvertFormatsToPattern(formats []string) string {
+// BuildPattern returns the regular expression that accepts an ID in any of formats, and the IDs
+// that a device builds from idPrefix, if there is one.
+func BuildPattern(formats []string, idPrefix string) string {
 	alternatives := make([]string, len(formats))
 	for index, format := range formats {
 		for _, character := range format {
@@ -25,12 +29,18 @@ func ConvertFormatsToPattern(formats []string) string {
 			alternatives[index] += pattern
 		}
 	}
+	if idPrefix != "" {
+		alternatives = append(alternatives, buildPrefixPattern(idPrefix))
+	}
 	return strings.Join(alternatives, "|")
 }
 
-// ConvertPatternToFormats is the inverse of ConvertFormatsToPattern. It returns false for a
-// pattern that the notation cannot express.
-func ConvertPatternToFormats(pattern string) ([]string, bool) {
+// ListIDFormats is the inverse of BuildPattern. It returns false for a pattern that formats cannot express.
+func ListIDFormats(unitType model.UnitType) ([]string, bool) {
+	pattern := unitType.IDPattern
+	if unitType.IDPrefix != "" {
+		pattern = strings.TrimSuffix(pattern, buildPrefixPattern(unitType.IDPrefix))
+	}
 	formats := []string{""}
 	for pattern != "" {
 		if rest, found := strings.CutPrefix(pattern, "|"); found {
@@ -38,32 +48,36 @@ func ConvertPatternToFormats(pattern string) ([]string, bool) {
 			continue
 		}
 		match := patternToken.FindStringSubmatch(pattern)
-		if match == nil {
+		if match == nil || strings.ContainsAny(match[4]+match[5], "#@*") {
 			return nil, false
 		}
-		wildcard, literal := match[1]+match[3], match[4]+match[5]
-		if strings.ContainsAny(literal, "#@*") {
-			return nil, false
-		}
-		repeatCount, err := strconv.Atoi(match[2])
-		if err != nil {
-			repeatCount = 1
-		}
-		for character, wildcardPattern := range wildcardPatterns {
-			if wildcardPattern == wildcard {
-				literal = strings.Repeat(string(character), repeatCount)
-			}
-		}
-		formats[len(formats)-1] += literal
+		formats[len(formats)-1] += formatToken(match[1]+match[3], match[2], match[4]+match[5])
 		pattern = pattern[len(match[0]):]
 	}
-	return formats, true
+	return slices.DeleteFunc(formats, func(format string) bool { return format == "" }), true
 }
 
-// DescribePattern returns the ID formats of pattern or, if it has none, pattern itself.
-func DescribePattern(pattern string) string {
-	if formats, ok := ConvertPatternToFormats(pattern); ok {
+// DescribeIDs returns the ID formats of unitType or, if it has none, its pattern.
+func DescribeIDs(unitType model.UnitType) string {
+	if formats, ok := ListIDFormats(unitType); ok {
 		return strings.Join(formats, " or ")
 	}
-	return pattern
+	return unitType.IDPattern
+}
+
+func formatToken(wildcard, repeatText, literal string) string {
+	repeatCount, err := strconv.Atoi(repeatText)
+	if err != nil {
+		repeatCount = 1
+	}
+	for character, pattern := range wildcardPatterns {
+		if pattern == wildcard {
+			return strings.Repeat(string(character), repeatCount)
+		}
+	}
+	return literal
+}
+
+func buildPrefixPattern(idPrefix string) string {
+	return regexp.QuoteMeta(idPrefix) + `\d+-\d{4,}`
 }

@@ -74,7 +74,7 @@ func listUnitTypeElements(c *model.Configuration) (elements []element) {
 		elements = append(elements, element{unitType.ID.String(), unitType.Name, unitType, func() [][2]string {
 			return [][2]string{
 				{"Name", unitType.Name},
-				{"IDs", DescribePattern(unitType.IDPattern)},
+				{"IDs", DescribeIDs(unitType)},
 				{"New IDs start with", unitType.IDPrefix},
 				{"Measured in", QuantityUnits.GetText(unitType.QuantityUnit)},
 				{"Stockpile", describeBool(unitType.IsStockpile)},
