@@ -46,4 +46,27 @@ export default {
     dashboard: 'Dashboard',
     settings: 'Settings',
   },
+  transaction: {
+    net: 'Net',
+    destination: 'Destination',
+    stockpile: 'Stockpile',
+    overrideReason: 'Exception',
+  },
+  startup: {
+    unreadable: {
+      title: 'Your records cannot be opened right now',
+      message:
+        'Nothing has been erased. Unlock the phone and try again, or restart it. Do not uninstall Lodeline: that would delete the records that are not sent yet.',
+    },
+    newerFormat: {
+      title: 'Update Lodeline to continue',
+      message:
+        'The records on this phone were saved by a newer version. Nothing has been erased. Install the update without uninstalling this version.',
+    },
+    crash: {
+      title: 'This screen stopped working',
+      message: 'Everything you saved is safe on this phone and is still being sent.',
+      action: 'Reopen Lodeline',
+    },
+  },
 };

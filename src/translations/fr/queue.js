@@ -1,1 +1,61 @@
-export default {};
+export default {
+  search: 'Rechercher une unité',
+  scan: 'Scanner une unité pour la trouver',
+  searchProject: 'Chercher dans tout le projet',
+  counts: { pending: 'En attente', sent: 'Envoyées', failed: 'En échec' },
+  needsAttention: 'À vérifier',
+  unknownUnit: 'Saisie illisible',
+  warningCount: { one: '1 avertissement', other: '%{count} avertissements' },
+  emptyTitle: 'Aucune saisie pour le moment',
+  emptyMessage:
+    'Les chargements enregistrés apparaissent ici. Ils partent tout seuls dès que vous avez du réseau.',
+  emptyAction: 'Saisir un chargement',
+  emptyFilter: {
+    pending: 'Rien n’attend l’envoi',
+    sent: 'Aucun envoi depuis 30 jours',
+    failed: 'Aucun échec',
+  },
+  showAll: 'Afficher toutes les saisies',
+  noMatchTitle: 'Aucun résultat sur ce téléphone',
+  noMatchMessage: 'L’unité a peut-être été saisie sur un autre téléphone.',
+  syncNow: 'Synchroniser',
+  sending: 'Envoi %{position} sur %{totalCount}',
+  waiting: { one: '1 à envoyer', other: '%{count} à envoyer' },
+  nothingWaiting: 'Rien à envoyer',
+  offline: 'Aucune connexion',
+  offlineWithPending: 'Envoi au retour du réseau',
+  lastSync: 'Dernière synchro : %{time}',
+  neverSynced: 'Pas encore synchronisé',
+  results: {
+    sent: { one: '1 saisie envoyée', other: '%{count} saisies envoyées' },
+    pending: { one: '1 saisie attend encore', other: '%{count} saisies attendent encore' },
+    failed: {
+      one: '1 saisie n’a pas pu être envoyée',
+      other: '%{count} saisies n’ont pas pu être envoyées',
+    },
+    failedMessage: 'L’onglet Envois en donne la raison.',
+    upToDate: 'Tout est à jour',
+  },
+  item: {
+    pending: 'Enregistrée sur ce téléphone. Elle part dès qu’il y a du réseau.',
+    location: 'Lieu',
+    time: 'Heure',
+    gps: 'GPS',
+    position: '%{lat} ; %{lng} · ±%{accuracy}',
+    noPosition: 'Non enregistré',
+    showUnit: 'Historique de l’unité',
+    showTicket: 'Bon du chauffeur',
+    edit: 'Modifier et renvoyer',
+    serverReason: 'Réponse du serveur : %{reason}',
+    advice: {
+      rejected: 'Votre administrateur a une copie de cette saisie.',
+      corrupt:
+        'Le téléphone ne peut pas la lire. Réessayez. Si elle reste endommagée, saisissez de nouveau le chargement et supprimez celle-ci.',
+      photoLost: 'Modifiez la saisie pour reprendre la photo ou la retirer.',
+    },
+    deleteTitle: 'Supprimer cette saisie ?',
+    deleteMessage:
+      'Elle est retirée de ce téléphone et ne figurera pas dans l’historique de l’unité. Cette action est définitive.',
+    deleteConfirm: 'Supprimer la saisie',
+  },
+};

@@ -46,4 +46,27 @@ export default {
     dashboard: 'Bilan',
     settings: 'Réglages',
   },
+  transaction: {
+    net: 'Net',
+    destination: 'Destination',
+    stockpile: 'Pile',
+    overrideReason: 'Exception',
+  },
+  startup: {
+    unreadable: {
+      title: 'Vos saisies sont inaccessibles pour le moment',
+      message:
+        'Rien n’a été effacé. Déverrouillez le téléphone et réessayez, ou redémarrez-le. Ne désinstallez pas Lodeline : les saisies non envoyées seraient perdues.',
+    },
+    newerFormat: {
+      title: 'Mettez Lodeline à jour pour continuer',
+      message:
+        'Les saisies de ce téléphone viennent d’une version plus récente. Rien n’a été effacé. Installez la mise à jour sans désinstaller cette version.',
+    },
+    crash: {
+      title: 'Cet écran ne répond plus',
+      message: 'Tout ce que vous avez enregistré reste sur ce téléphone et l’envoi continue.',
+      action: 'Rouvrir Lodeline',
+    },
+  },
 };

@@ -8,9 +8,10 @@ import createStyles from './styles';
 /**
  * Fills the space of absent content with the reason and the next action.
  * @param {{ icon: import('react').ElementType, tone?: import('../../../themes').Tone,
- *   title: string, message?: string, actionLabel?: string, onAction?: () => void }} props
+ *   title: string, message?: string, actionLabel?: string, isActionLoading?: boolean,
+ *   onAction?: () => void }} props
  */
-const EmptyState = ({ icon, tone, title, message, actionLabel, onAction }) => {
+const EmptyState = ({ icon, tone, title, message, actionLabel, isActionLoading, onAction }) => {
   const styles = useStyles(createStyles);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -23,7 +24,14 @@ const EmptyState = ({ icon, tone, title, message, actionLabel, onAction }) => {
           {message}
         </AppText>
       )}
-      {onAction && <Button label={actionLabel} style={styles.action} onPress={onAction} />}
+      {onAction && (
+        <Button
+          label={actionLabel}
+          isLoading={isActionLoading}
+          style={styles.action}
+          onPress={onAction}
+        />
+      )}
     </ScrollView>
   );
 };

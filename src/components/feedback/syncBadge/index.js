@@ -10,16 +10,16 @@ const APPEARANCES = {
   sending: { icon: ArrowUp, tone: 'info' },
   sent: { icon: Check, tone: 'success' },
   failed: { icon: X, tone: 'danger' },
-  corrupt: { icon: X, tone: 'danger' },
 };
 
 /**
  * The sync state of a transaction.
- * @param {{ syncState: keyof typeof APPEARANCES }} props
+ * @param {{ syncState: keyof typeof APPEARANCES, syncError?: { code: string } | null }} props
  */
-const SyncBadge = ({ syncState }) => {
+const SyncBadge = ({ syncState, syncError }) => {
   const { t } = useTranslation();
-  return <Badge label={t(`syncStates.${syncState}`)} {...APPEARANCES[syncState]} />;
+  const name = syncError?.code === 'corrupt' ? 'corrupt' : syncState;
+  return <Badge label={t(`syncStates.${name}`)} {...APPEARANCES[syncState]} />;
 };
 
 export default SyncBadge;

@@ -8,10 +8,19 @@ import createStyles from './styles';
 /**
  * The frame of a screen: header, content, and an action bar that stays above the keyboard.
  * @param {{ header?: import('react').ReactNode, footer?: import('react').ReactNode,
- *   isScrollable?: boolean, isPadded?: boolean, scrollRef?: import('react').Ref<ScrollView>,
- *   children: import('react').ReactNode }} props `isPadded` applies to scrollable content.
+ *   footerStyle?: object, isScrollable?: boolean, isPadded?: boolean,
+ *   scrollRef?: import('react').Ref<ScrollView>, children: import('react').ReactNode }} props
+ *   `isPadded` applies to scrollable content.
  */
-const Screen = ({ header, footer, isScrollable = false, isPadded = true, scrollRef, children }) => {
+const Screen = ({
+  header,
+  footer,
+  footerStyle,
+  isScrollable = false,
+  isPadded = true,
+  scrollRef,
+  children,
+}) => {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -33,7 +42,7 @@ const Screen = ({ header, footer, isScrollable = false, isPadded = true, scrollR
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

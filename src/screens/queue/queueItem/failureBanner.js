@@ -1,0 +1,24 @@
+import Banner from '../../../components/feedback/banner';
+import { useTranslation } from '../../../translations';
+
+const LOCAL_ERROR_CODES = ['corrupt', 'photoLost'];
+
+/**
+ * Why an item failed, in the user's language and then in the server's own words.
+ * @param {{ syncError: { code: string, reason?: string } }} props
+ */
+const FailureBanner = ({ syncError }) => {
+  const { t, translateError } = useTranslation();
+  const { code, reason } = syncError;
+  const title = translateError(syncError);
+  const sentences = LOCAL_ERROR_CODES.includes(code)
+    ? [t(`queue.item.advice.${code}`)]
+    : [
+        reason && reason !== title && t('queue.item.serverReason', { reason }),
+        t('queue.item.advice.rejected'),
+      ];
+
+  return <Banner tone="danger" title={title} message={sentences.filter(Boolean).join('\n')} />;
+};
+
+export default FailureBanner;
