@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useErrorToast } from '../../../components/feedback/toast/useErrorToast';
 import { ROUTES } from '../../../constants/routes';
@@ -42,6 +42,7 @@ export const useLocationsController = () => {
   const project = findById(projects, params?.projectId) ?? currentProject ?? projects[0];
   const locations = useSelector((state) => selectAvailableLocations(state, project.id));
   const gps = useGpsFix();
+  const entries = useMemo(() => rankLocations(locations, gps.fix), [locations, gps.fix]);
   const [query, setQuery] = useState('');
   const [candidate, setCandidate] = useState(null);
 
@@ -59,10 +60,7 @@ export const useLocationsController = () => {
     query,
     setQuery,
     hasLocations: locations.length > 0,
-    entries: rankLocations(
-      locations.filter(({ name }) => matchesQuery(name, query)),
-      gps.fix,
-    ),
+    entries: query ? entries.filter(({ location }) => matchesQuery(location.name, query)) : entries,
     canChangeProject: projects.length > 1 && !params?.projectId,
     changeProject: () => navigation.navigate(ROUTES.PROJECTS),
     candidate,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { selectSessionEndReason, signIn } from '../../../redux';
+import { selectServerUrl, selectSessionEndReason, signIn } from '../../../redux';
 import { useTranslation } from '../../../translations';
 
 /** Holds the credentials, their validation and the result of signing in. */
@@ -9,6 +9,9 @@ export const useSignInController = () => {
   const { t, translateError } = useTranslation();
   const dispatch = useDispatch();
   const endReason = useSelector(selectSessionEndReason);
+  const hasServer = Boolean(useSelector(selectServerUrl));
+  // A build without a default server asks for the address first.
+  const [isChangingServer, setIsChangingServer] = useState(!hasServer);
   const [username, setUsername] = useState('');
   const [password, setPassword] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -31,9 +34,12 @@ export const useSignInController = () => {
     isOffline,
     errorMessage: error && (isOffline ? t('auth.offline') : translateError(error)),
     endReason,
+    isChangingServer,
+    setIsChangingServer,
     submit: () => {
       setIsSubmitted(true);
-      if (hasUsername && hasPassword && !isRunning) run();
+      if (!hasServer) setIsChangingServer(true);
+      else if (hasUsername && hasPassword && !isRunning) run();
     },
   };
 };

@@ -26,7 +26,6 @@ const SignInScreen = () => {
   const controller = useSignInController();
   const passwordInput = useRef(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  const [isChangingServer, setIsChangingServer] = useState(false);
 
   const submit = () => {
     Keyboard.dismiss();
@@ -56,7 +55,7 @@ const SignInScreen = () => {
               label={t('auth.changeServer')}
               variant="text"
               isDisabled={controller.isSigningIn}
-              onPress={() => setIsChangingServer(true)}
+              onPress={() => controller.setIsChangingServer(true)}
             />
           </View>
         </>
@@ -118,7 +117,9 @@ const SignInScreen = () => {
           onSubmitEditing={submit}
         />
       </View>
-      {isChangingServer && <ServerSheet onClose={() => setIsChangingServer(false)} />}
+      {controller.isChangingServer && (
+        <ServerSheet onClose={() => controller.setIsChangingServer(false)} />
+      )}
     </Screen>
   );
 };
