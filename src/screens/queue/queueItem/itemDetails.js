@@ -33,7 +33,7 @@ const ItemDetails = ({ item: { transaction, warnings, photos }, configuration })
         <Banner
           key={ruleId ?? kind}
           tone="warning"
-          message={message ?? t(`capture.breaches.${kind}`)}
+          message={message ?? t(`capture.warnings.${kind}`)}
         />
       ))}
       <Card>
