@@ -32,13 +32,6 @@ func (s *Store) GetTenantBySlug(ctx context.Context, slug string) (model.Tenant,
 	return tenant, wrapError("get tenant by slug", err)
 }
 
-// GetFirstTenant returns the oldest tenant.
-func (s *Store) GetFirstTenant(ctx context.Context) (model.Tenant, error) {
-	var tenant model.Tenant
-	err := s.db.GetContext(ctx, &tenant, selectTenants+`ORDER BY created_at, id LIMIT 1`)
-	return tenant, wrapError("get first tenant", err)
-}
-
 // ListTenants returns every tenant, oldest first.
 func (s *Store) ListTenants(ctx context.Context) ([]model.Tenant, error) {
 	var tenants []model.Tenant

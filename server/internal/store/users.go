@@ -53,6 +53,49 @@ func (s *Store) GetUserByUsername(ctx context.Context, tenantID model.ID, userna
 	return getUser(ctx, s.db, `u.tenant_id = ? AND u.username = ?`, tenantID, username)
 }
 
+// GetUserBySignInName returns the user with username in the tenant with
+// tenantSlug, or in the oldest tenant if tenantSlug is empty. It is one query,
+// so its duration does not tell which of the two is unknown.
+func (s *Store) GetUserBySignInName(ctx context.Context, username, tenantSlug string) (model.User, error) {
+	if tenantSlug == "" {
+		return getUser(ctx, s.db,
+			`u.tenant_id = (SELECT id FROM tenants ORDER BY created_at, id LIMIT 1) AND u.username = ?`, username)
+	}
+	return getUser(ctx, s.db, `u.tenant_id = (SELECT id FROM tenants WHERE slug = ?) AND u.username = ?`, tenantSlug, username)
+}
+
+// UpdateUser lets change edit a user, given all administrators of the tenant as
+// they are before the edit, and saves the result. Updates of one tenant run one
+// at a time, so a check that change makes on the administrators stays true.
+func (s *Store) UpdateUser(ctx context.Context, tenantID, userID model.ID,
+	change func(user *model.User, administrators []model.User) error,
+) (model.User, error) {
+	var user model.User
+	err := s.runInTransaction(ctx, func(tx *sqlx.Tx) error {
+		var lockedID model.ID
+		if err := tx.GetContext(ctx, &lockedID, `SELECT id FROM tenants WHERE id = ? FOR UPDATE`, tenantID); err != nil {
+			return err
+		}
+		administrators, err := selectUsers(ctx, tx, `u.tenant_id = ? AND u.role = ?`, tenantID, model.RoleAdmin)
+		if err != nil {
+			return err
+		}
+		if user, err = getUser(ctx, tx, `u.tenant_id = ? AND u.id = ?`, tenantID, userID); err != nil {
+			return err
+		}
+		if err := change(&user, administrators); err != nil {
+			return err
+		}
+		return saveUser(ctx, tx, user)
+	})
+	return user, wrapError("update user", err)
+}
+
+// AddMembership assigns a user to a project that they are not yet a member of.
+func (s *Store) AddMembership(ctx context.Context, tenantID, userID model.ID, membership model.Membership) error {
+	return wrapError("insert membership", insertMemberships(ctx, s.db, tenantID, userID, []model.Membership{membership}))
+}
+
 // ListUsers returns every user of the tenant, by username.
 func (s *Store) ListUsers(ctx context.Context, tenantID model.ID) ([]model.User, error) {
 	return selectUsers(ctx, s.db, `u.tenant_id = ?`, tenantID)
@@ -94,9 +137,24 @@ func (r userRow) appendMembershipTo(user *model.User) {
 	}
 }
 
-func insertMemberships(ctx context.Context, tx *sqlx.Tx, tenantID, userID model.ID, memberships []model.Membership) error {
+func saveUser(ctx context.Context, tx *sqlx.Tx, user model.User) error {
+	_, err := tx.NamedExecContext(ctx, `
+		UPDATE users SET display_name = :display_name, email = :email, role = :role,
+			password_hash = :password_hash, deactivated_at = :deactivated_at, updated_at = :updated_at
+		WHERE tenant_id = :tenant_id AND id = :id`, user)
+	if err != nil {
+		return err
+	}
+	_, err = tx.ExecContext(ctx, `DELETE FROM memberships WHERE tenant_id = ? AND user_id = ?`, user.TenantID, user.ID)
+	if err != nil {
+		return err
+	}
+	return insertMemberships(ctx, tx, user.TenantID, user.ID, user.Memberships)
+}
+
+func insertMemberships(ctx context.Context, execer sqlx.ExecerContext, tenantID, userID model.ID, memberships []model.Membership) error {
 	for _, membership := range memberships {
-		_, err := tx.ExecContext(ctx, `
+		_, err := execer.ExecContext(ctx, `
 			INSERT INTO memberships (tenant_id, user_id, project_id, has_all_locations, location_ids)
 			VALUES (?, ?, ?, ?, ?)`,
 			tenantID, userID, membership.ProjectID, membership.HasAllLocations,
