@@ -5,7 +5,7 @@ info:
   description: >-
     Chain of custody for soil, ore and waste. Every error has the body `{ code, reason }`, where
     `code` is stable. A project, unit or anomaly outside the caller's access is answered like one
-    that does not exist. A JSON request body holds at most 8 MB.
+    that does not exist. A body of transactions holds at most 8 MB, any other JSON body 1 MB.
 security:
   - sessionToken: []
 
@@ -744,8 +744,8 @@ components:
           type: array
           items: { $ref: '#/components/schemas/Id' }
           description: >-
-            Empty when the user has all locations of every project. `memberships` gives the exact
-            assignment.
+            Empty when the user has all locations of every project, and also when they have none at
+            all. `memberships` tells the two apart.
         memberships: { type: array, items: { $ref: '#/components/schemas/Membership' } }
     Membership:
       type: object
@@ -780,7 +780,10 @@ components:
         deviceNumber: { type: integer }
         serverTime: { type: string, format: date-time }
         project: { $ref: '#/components/schemas/Project' }
-        statuses: { type: array, items: { $ref: '#/components/schemas/StatusLabel' } }
+        statuses:
+          type: array
+          items: { $ref: '#/components/schemas/StatusLabel' }
+          x-go-type-skip-optional-pointer: true
         locations: { type: array, items: { $ref: '#/components/schemas/Location' } }
         unitTypes: { type: array, items: { $ref: '#/components/schemas/UnitType' } }
         txTypes: { type: array, items: { $ref: '#/components/schemas/TxType' } }
@@ -813,6 +816,7 @@ components:
         allowCorrections: { type: boolean }
         overrideReasons: { type: array, items: { type: string } }
     StatusLabel:
+      x-go-type: model.StatusLabel
       type: object
       additionalProperties: false
       required: [key, label]
@@ -820,6 +824,7 @@ components:
         key: { type: string }
         label: { type: string }
     Location:
+      x-go-type: model.Location
       type: object
       additionalProperties: false
       required: [id, name, kind, lat, lng, radiusM, allowedTxTypeIds, active]
@@ -833,6 +838,7 @@ components:
         allowedTxTypeIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
         active: { type: boolean }
     UnitType:
+      x-go-type: model.UnitType
       type: object
       additionalProperties: false
       required: [id, name, idPattern, quantityUnit]
@@ -845,6 +851,7 @@ components:
         idPrefix: { type: string }
         isStockpile: { type: boolean }
     TxType:
+      x-go-type: model.TxType
       type: object
       additionalProperties: false
       required: [id, code, name, kind, nextStatus, photoMin, requiresGps, active, fields]
@@ -880,6 +887,7 @@ components:
         max: { $ref: '#/components/schemas/Decimal' }
         retainValue: { type: boolean }
     Rule:
+      x-go-type: model.Rule
       type: object
       additionalProperties: false
       required: [id, kind, severity, message]
@@ -988,8 +996,8 @@ components:
         id: { type: string, description: Empty if the payload has no readable id. }
         status: { type: string, enum: [sent, failed] }
         anomalies: { type: array, items: { $ref: '#/components/schemas/Anomaly' } }
-        code: { type: string }
-        reason: { type: string }
+        code: { type: string, x-go-type-skip-optional-pointer: true }
+        reason: { type: string, x-go-type-skip-optional-pointer: true }
     TransactionBatchResponse:
       type: object
       additionalProperties: false
@@ -1158,6 +1166,7 @@ components:
     AnomalySeverity: { type: string, enum: [warn, serverFlag] }
     AnomalyStatus: { type: string, enum: [open, acknowledged, resolved] }
     Anomaly:
+      x-go-type: model.Anomaly
       type: object
       additionalProperties: false
       required:

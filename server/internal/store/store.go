@@ -10,6 +10,8 @@ import (
 
 	"github.com/go-sql-driver/mysql"
 	"github.com/jmoiron/sqlx"
+	"github.com/prometheus/client_golang/prometheus"
+	"github.com/prometheus/client_golang/prometheus/collectors"
 )
 
 const (
@@ -63,6 +65,11 @@ func Connect(ctx context.Context, dsn string) (*sqlx.DB, error) {
 // Ping reports whether the database answers.
 func (s *Store) Ping(ctx context.Context) error {
 	return s.db.PingContext(ctx)
+}
+
+// NewPoolCollector returns the metrics of the connection pool.
+func (s *Store) NewPoolCollector() prometheus.Collector {
+	return collectors.NewDBStatsCollector(s.db.DB, "lodeline")
 }
 
 // Close closes the connection pool.

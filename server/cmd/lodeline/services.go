@@ -1,0 +1,57 @@
+package main
+
+import (
+	"fmt"
+	"log/slog"
+	"net/http"
+	"time"
+
+	"lodeline/internal/auth"
+	"lodeline/internal/httpapi"
+	"lodeline/internal/photos"
+	"lodeline/internal/projects"
+	"lodeline/internal/store"
+)
+
+// services is the object graph of one server instance.
+type services struct {
+	settings serveSettings
+	logger   *slog.Logger
+	store    *store.Store
+	auth     *auth.Service
+	projects *projects.Service
+	photos   *photos.Service
+}
+
+func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (*services, error) {
+	signingKey, err := decodeKey("TOKEN_SIGNING_KEY", settings.TokenSigningKey)
+	if err != nil {
+		return nil, err
+	}
+	encryptionKey, err := decodeKey("PHOTO_ENCRYPTION_KEY", settings.PhotoEncryptionKey)
+	if err != nil {
+		return nil, err
+	}
+	s := &services{settings: settings, logger: logger, store: st}
+	s.photos, err = photos.NewService(st, settings.PhotoDirectory, encryptionKey, time.Now)
+	if err != nil {
+		return nil, fmt.Errorf("PHOTO_DIRECTORY: %w", err)
+	}
+	s.auth = auth.NewService(st, signingKey, time.Now)
+	s.projects = projects.NewService(st, time.Now)
+	return s, nil
+}
+
+// newRouter serves the API at the root and the back office under /admin/.
+func (s *services) newRouter() http.Handler {
+	mux := http.NewServeMux()
+	mux.Handle("/", httpapi.New(httpapi.Options{
+		Store:    s.store,
+		Auth:     s.auth,
+		Projects: s.projects,
+		Photos:   s.photos,
+		Logger:   s.logger,
+		Now:      time.Now,
+	}))
+	return mux
+}

@@ -1,0 +1,79 @@
+package httpapi
+
+import (
+	"errors"
+	"io"
+	"net/http"
+	"strings"
+
+	"lodeline/api"
+	"lodeline/internal/model"
+	"lodeline/internal/photos"
+)
+
+// maxMultipartOverheadBytes leaves room for the part headers and the text fields.
+const maxMultipartOverheadBytes = 64 << 10
+
+func (s *server) UploadPhoto(w http.ResponseWriter, r *http.Request) {
+	upload, err := readPhotoUpload(w, r)
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	err = s.Photos.Save(r.Context(), getPrincipal(r).User, upload)
+	s.writeResult(w, r, api.PhotoReceipt{RemoteHandle: "/photos/" + upload.ID.String()}, err)
+}
+
+func (s *server) GetPhoto(w http.ResponseWriter, r *http.Request, id model.ID) {
+	photo, content, err := s.Photos.Read(r.Context(), getPrincipal(r).User.Scope(), id)
+	if err != nil {
+		s.writeError(w, r, err)
+		return
+	}
+	writeContent(w, http.StatusOK, photo.ContentType, content)
+}
+
+func readPhotoUpload(w http.ResponseWriter, r *http.Request) (photos.Upload, error) {
+	const maxBytes = photos.MaxByteCount + maxMultipartOverheadBytes
+	if r.ContentLength > maxBytes {
+		return photos.Upload{}, photos.ErrTooLarge
+	}
+	r.Body = http.MaxBytesReader(w, r.Body, maxBytes)
+	parts, err := readParts(r)
+	if err != nil {
+		return photos.Upload{}, describeBodyError(err)
+	}
+	photoID, photoIDErr := model.ParseID(string(parts["id"]))
+	transactionID, transactionIDErr := model.ParseID(string(parts["transactionId"]))
+	if photoIDErr != nil || transactionIDErr != nil {
+		return photos.Upload{}, newBadRequestError(`The parts "id" and "transactionId" must be UUIDs.`)
+	}
+	return photos.Upload{
+		ID:            photoID,
+		TransactionID: transactionID,
+		Content:       parts["file"],
+		SHA256:        strings.TrimSpace(string(parts["sha256"])),
+	}, nil
+}
+
+// readParts keeps the parts in memory. Request.ParseMultipartForm would spill a
+// photo to an unencrypted temporary file.
+func readParts(r *http.Request) (map[string][]byte, error) {
+	reader, err := r.MultipartReader()
+	if err != nil {
+		return nil, err
+	}
+	parts := map[string][]byte{}
+	for {
+		part, err := reader.NextPart()
+		if errors.Is(err, io.EOF) {
+			return parts, nil
+		}
+		if err != nil {
+			return nil, err
+		}
+		if parts[part.FormName()], err = io.ReadAll(part); err != nil {
+			return nil, err
+		}
+	}
+}
