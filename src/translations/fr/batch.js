@@ -1,1 +1,39 @@
-export default {};
+export default {
+  subtitle: '%{location} · Série',
+  valuesTitle: 'Valeurs communes',
+  valuesHint: 'Ces valeurs et ces photos s’appliquent à chaque unité de la série.',
+  startScanning: 'Commencer à scanner',
+  resumeScanning: 'Reprendre le scan',
+  editValues: 'Modifier',
+  scanHint: 'Visez l’étiquette suivante',
+  typeIds: 'Saisir les numéros',
+  useCamera: 'Utiliser la caméra',
+  add: 'Ajouter',
+  scannedCount: { one: '%{count} scannée', other: '%{count} scannées' },
+  quantityEach: '%{quantity} chacune',
+  emptyTitle: 'Aucune unité',
+  emptyMessage:
+    'Scannez ou saisissez chaque étiquette. Chaque unité s’affiche ici avec son résultat.',
+  duplicate: '%{unitId} est déjà dans cette série',
+  full: '%{unitId} n’a pas été ajouté : une série compte au plus %{max} unités',
+  ready: 'Prête',
+  checking: 'Vérification…',
+  remove: 'Retirer %{unitId}',
+  rowQuantityHint: 'Laissez vide pour garder la valeur commune.',
+  saveAll: 'Tout enregistrer',
+  saveAllWithSummary: 'Tout enregistrer · %{summary}',
+  unitCount: { one: '%{count} unité', other: '%{count} unités' },
+  saved: { one: '%{count} unité enregistrée', other: '%{count} unités enregistrées' },
+  warningCount: { one: '%{count} a un avertissement', other: '%{count} ont un avertissement' },
+  blockedCount: {
+    one: '%{count} unité ne peut pas être enregistrée et reste dans la liste',
+    other: '%{count} unités ne peuvent pas être enregistrées et restent dans la liste',
+  },
+  leave: {
+    title: 'Quitter cette série ?',
+    message:
+      'Elle n’est pas enregistrée. Gardez-la pour plus tard, ou supprimez-la avec ses photos.',
+    keep: 'Garder pour plus tard',
+    discard: 'Supprimer la série',
+  },
+};

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useStyles, useTheme } from '../../../themes';
+import AppText from '../../text/appText';
+import createStyles from './styles';
+
+const CORNERS = 'M2 30V8q0-6 6-6h22M174 2h22q6 0 6 6v22M202 80v22q0 6-6 6h-22M30 108H8q-6 0-6-6V80';
+
+/**
+ * The aiming marks and the instruction over a scanning camera.
+ * @param {{ hint: string }} props
+ */
+const Viewfinder = ({ hint }) => {
+  const styles = useStyles(createStyles);
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.overlay}>
+      <View aria-hidden style={styles.marks}>
+        <Svg width="100%" height="100%" viewBox="0 0 204 110">
+          <Path
+            d={CORNERS}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
+      <AppText variant="caption" color="onCamera" maxFontSizeMultiplier={1.3} style={styles.hint}>
+        {hint}
+      </AppText>
+    </View>
+  );
+};
+
+export default Viewfinder;
