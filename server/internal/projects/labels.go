@@ -2,10 +2,8 @@ package projects
 
 import (
 	"slices"
-	"strings"
-	"unicode"
-	"unicode/utf8"
 
+	"lodeline/internal/display"
 	"lodeline/internal/model"
 )
 
@@ -108,22 +106,8 @@ func ListStatuses(c *model.Configuration) []model.StatusLabel {
 	var statuses []model.StatusLabel
 	for index, key := range keys {
 		if key != "" && slices.Index(keys, key) == index {
-			statuses = append(statuses, model.StatusLabel{Key: key, Label: GetStatusLabel(c, key)})
+			statuses = append(statuses, model.StatusLabel{Key: key, Label: display.Labels{c}.GetStatusLabel(key)})
 		}
 	}
 	return statuses
-}
-
-// GetStatusLabel returns the label of a status. Without one, "in_transit" reads "In transit".
-func GetStatusLabel(c *model.Configuration, key string) string {
-	for _, status := range c.Statuses {
-		if status.Key == key {
-			return status.Label
-		}
-	}
-	if key == "" {
-		return ""
-	}
-	initial, size := utf8.DecodeRuneInString(key)
-	return string(unicode.ToUpper(initial)) + strings.ReplaceAll(key[size:], "_", " ")
 }

@@ -14,7 +14,7 @@ import (
 // MaxDocumentBytes is the largest configuration document.
 const MaxDocumentBytes = 8 << 20
 
-var errDocumentTooLarge = model.NewError(model.ErrTooLarge, "configuration_too_large", "The configuration is larger than 8 MB.")
+var errDocumentTooLarge = model.NewError(model.ErrTooLarge, "tooLarge", "The configuration is larger than 8 MB.")
 
 // ownerIDs accepts the references that an element may carry; the document implies them.
 type ownerIDs struct {
@@ -111,5 +111,5 @@ func describeDecodeError(document []byte, err error) error {
 }
 
 func newParseError(format string, args ...any) error {
-	return model.NewInvalidError("malformed_configuration", format, args...)
+	return model.NewInvalidError("malformedConfiguration", format, args...)
 }

@@ -8,6 +8,7 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"lodeline/internal/display"
 	"lodeline/internal/model"
 )
 
@@ -93,7 +94,7 @@ func listTxTypeElements(c *model.Configuration) (elements []element) {
 				{"Name", txType.Name},
 				{"Code", txType.Code},
 				{"Kind", TxKinds.GetText(txType.Kind)},
-				{"Sets the status", GetStatusLabel(c, txType.NextStatus)},
+				{"Sets the status", display.Labels{c}.GetStatusLabel(txType.NextStatus)},
 				{"Quantity", DescribeQuantity(txType)},
 				{"Required photos", strconv.Itoa(txType.PhotoMin)},
 				{"GPS expected", describeBool(txType.RequiresGPS)},

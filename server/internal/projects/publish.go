@@ -13,7 +13,7 @@ import (
 const maxAuditDetailCount = 50
 
 // ErrConcurrentEdit reports that the configuration changed after the caller read it.
-var ErrConcurrentEdit = model.NewError(model.ErrConflict, "configuration_conflict",
+var ErrConcurrentEdit = model.NewError(model.ErrConflict, "configurationConflict",
 	"Someone else changed the configuration in the meantime. Check it and try again.")
 
 // Publish validates c and stores it as the first or the next version of its project, whose number
@@ -61,7 +61,7 @@ func (s *Service) publishAfter(
 
 // NewValidationError returns the error for the problems that Validate found, one on each line.
 func NewValidationError(problems []string) error {
-	return model.NewInvalidError("invalid_configuration", "%s", strings.Join(problems, "\n"))
+	return model.NewInvalidError("invalidConfiguration", "%s", strings.Join(problems, "\n"))
 }
 
 // checkIDsAreUnused refuses an ID of c that the current version of another project of the tenant has.

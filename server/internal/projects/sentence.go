@@ -5,6 +5,7 @@ import (
 	"strconv"
 	"strings"
 
+	"lodeline/internal/display"
 	"lodeline/internal/model"
 )
 
@@ -58,9 +59,9 @@ func describeStatuses(c *model.Configuration, keys []string) Sentence {
 	parts := Sentence{""}
 	for index, key := range keys {
 		if index == 0 {
-			parts = Sentence{GetStatusLabel(c, key)}
+			parts = Sentence{display.Labels{c}.GetStatusLabel(key)}
 		} else {
-			parts = append(parts, " or ", GetStatusLabel(c, key))
+			parts = append(parts, " or ", display.Labels{c}.GetStatusLabel(key))
 		}
 	}
 	return parts
@@ -83,7 +84,7 @@ func describeCommonUnit(c *model.Configuration) string {
 	if len(c.UnitTypes) == 0 || slices.ContainsFunc(c.UnitTypes, isOtherUnit) {
 		return ""
 	}
-	return " " + strings.Replace(string(c.UnitTypes[0].QuantityUnit), "3", "³", 1)
+	return " " + display.FormatQuantityUnit(c.UnitTypes[0].QuantityUnit)
 }
 
 func describeDuration(count float64, unit string) string {

@@ -11,6 +11,7 @@ import (
 	"unicode/utf8"
 
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 // Limits of a configuration.
@@ -157,7 +158,7 @@ func (v *validator) checkUnitType(unitType model.UnitType) {
 	requireKnown(v, "quantity unit", unitType.QuantityUnit, QuantityUnits)
 	v.requireText("ID pattern", unitType.IDPattern, MaxMessageLength)
 	v.limitText("ID prefix", unitType.IDPrefix, maxKeyLength)
-	if _, err := regexp.Compile(unitType.IDPattern); err != nil {
+	if _, err := rules.CompilePattern(unitType.IDPattern); err != nil {
 		v.require(false, "the ID pattern “%.80s” is not a valid regular expression.", unitType.IDPattern)
 		return
 	}
@@ -174,7 +175,7 @@ func FindRefusedGeneratedID(unitType model.UnitType) string {
 	}
 	samples := []string{unitType.IDPrefix + "1-0001", unitType.IDPrefix + "12-0001", unitType.IDPrefix + "123-9999"}
 	index := slices.IndexFunc(samples, func(unitID string) bool {
-		return !regexp.MustCompile("(?i)^(?:" + unitType.IDPattern + ")$").MatchString(unitID)
+		return !rules.MatchesPattern(unitType.IDPattern, unitID)
 	})
 	if index < 0 {
 		return ""

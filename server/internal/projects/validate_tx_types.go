@@ -7,6 +7,7 @@ import (
 	"github.com/shopspring/decimal"
 
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 // ReasonFieldKey is the key of the field that holds the reason of a refusal.
@@ -98,5 +99,6 @@ func isValidNumber(number *decimal.Decimal) bool {
 	if number == nil || number.Exponent() < -maxExponent || number.Exponent() > maxExponent {
 		return false
 	}
-	return number.Equal(number.Round(3)) && number.Abs().LessThan(decimal.New(1, 12))
+	_, err := rules.ParseNumber(number.String())
+	return err == nil
 }

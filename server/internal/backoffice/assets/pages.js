@@ -1,0 +1,65 @@
+// Progressive enhancement that every page shares. Each behavior is switched on by an attribute.
+
+// Narrow screens hide a table's header row and show each cell's column name beside it.
+const labelTableCells = (table) => {
+  const headers = [...table.querySelectorAll('thead th')];
+  for (const cell of table.querySelectorAll('tbody td')) {
+    const header = headers[cell.cellIndex];
+    if (header && !header.querySelector('.visually-hidden')) {
+      cell.dataset.label = header.textContent.trim();
+    }
+  }
+};
+
+// data-visible-when="kind=number,list" shows an element while the input `kind` has one of the values.
+const updateConditionalElements = (form) => {
+  const formData = new FormData(form);
+  for (const element of form.querySelectorAll('[data-visible-when]')) {
+    const [inputName, values] = element.dataset.visibleWhen.split('=');
+    element.hidden = !values.split(',').includes(formData.get(inputName) ?? '');
+  }
+};
+
+// data-confirm="Question" on a submit button asks before it submits.
+const confirmSubmission = (event) => {
+  const button = event.target.closest('[data-confirm]');
+  if (!button) return;
+  event.preventDefault();
+  const dialog = document.getElementById('confirmation');
+  dialog.querySelector('h2').textContent = button.dataset.confirm;
+  dialog.querySelector('p').textContent = button.dataset.confirmDetail ?? '';
+  dialog.querySelector('[value=confirm]').textContent = button.innerText.split('\n')[0];
+  dialog.returnValue = '';
+  dialog.onclose = () => {
+    if (dialog.returnValue === 'confirm') button.form.requestSubmit(button);
+  };
+  dialog.showModal();
+};
+
+// data-copy="input-id" on a button copies that input's value.
+const copyInputValue = async (event) => {
+  const button = event.target.closest('[data-copy]');
+  if (!button) return;
+  const input = document.getElementById(button.dataset.copy);
+  input.select();
+  await navigator.clipboard.writeText(input.value);
+  button.lastChild.textContent = 'Copied';
+};
+
+// data-warn-unsaved on a form asks before navigation discards what was typed into it.
+const warnAboutUnsavedInput = (form) => {
+  const preventUnload = (event) => event.preventDefault();
+  form.addEventListener('input', () => window.addEventListener('beforeunload', preventUnload));
+  form.addEventListener('submit', () => window.removeEventListener('beforeunload', preventUnload));
+};
+
+document.querySelectorAll('.table').forEach(labelTableCells);
+document.querySelectorAll('form[data-warn-unsaved]').forEach(warnAboutUnsavedInput);
+for (const form of document.forms) {
+  updateConditionalElements(form);
+  form.addEventListener('change', () => updateConditionalElements(form));
+}
+document.addEventListener('click', confirmSubmission);
+document.addEventListener('click', copyInputValue);
+document.getElementById('insecure-connection')?.toggleAttribute('hidden', window.isSecureContext);
+document.querySelector('[aria-invalid]')?.focus();
