@@ -7,10 +7,12 @@ import (
 	"time"
 
 	"lodeline/internal/auth"
+	"lodeline/internal/backoffice"
 	"lodeline/internal/httpapi"
 	"lodeline/internal/photos"
 	"lodeline/internal/projects"
 	"lodeline/internal/store"
+	"lodeline/internal/users"
 )
 
 // services is the object graph of one server instance.
@@ -53,5 +55,19 @@ func (s *services) newRouter() http.Handler {
 		Logger:   s.logger,
 		Now:      time.Now,
 	}))
+	mux.Handle("/admin/", s.newBackOffice())
 	return mux
+}
+
+func (s *services) newBackOffice() *backoffice.Server {
+	return backoffice.New(backoffice.Options{
+		Store:         s.store,
+		Auth:          s.auth,
+		Users:         users.NewService(s.store, time.Now),
+		Projects:      s.projects,
+		Logger:        s.logger,
+		Now:           time.Now,
+		PublicURL:     s.settings.PublicURL,
+		IsMailEnabled: s.settings.SMTPURL != "",
+	})
 }

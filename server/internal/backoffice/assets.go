@@ -8,7 +8,9 @@ import (
 	"io/fs"
 	"net/http"
 	"path"
+	"strings"
 
+	"lodeline/internal/fonts"
 	"lodeline/internal/model"
 )
 
@@ -50,20 +52,23 @@ func indexAssets() assetIndex {
 }
 
 func (s *Server) serveAsset(w http.ResponseWriter, r *request) error {
-	filePath := "assets/" + r.PathValue("assetPath")
-	if info, err := fs.Stat(embeddedFiles, filePath); err != nil || info.IsDir() {
+	files, filePath := embeddedFiles, "assets/"+r.PathValue("assetPath")
+	if fontName, isFont := strings.CutPrefix(filePath, "assets/fonts/"); isFont {
+		files, filePath = fonts.Files, fontName
+	}
+	if info, err := fs.Stat(files, filePath); err != nil || info.IsDir() {
 		return model.ErrNotFound
 	}
 	// During an upgrade, a page of one instance can ask another instance for its assets.
 	if r.PathValue("assetVersion") == s.assets.version {
 		w.Header().Set("Cache-Control", "public, max-age=31536000, immutable")
 	}
-	http.ServeFileFS(w, r.Request, embeddedFiles, filePath)
+	http.ServeFileFS(w, r.Request, files, filePath)
 	return nil
 }
 
 // readIcon returns the inline SVG of the Lucide icon icons/<name>.svg.
 func readIcon(name string) (template.HTML, error) {
 	content, err := embeddedFiles.ReadFile("icons/" + name + ".svg")
-	return template.HTML(content), err //nolint:gosec // The markup is embedded, never user input.
+	return template.HTML(content), err
 }

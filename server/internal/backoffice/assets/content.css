@@ -83,6 +83,10 @@
   padding: 0;
   list-style: none;
 }
+.steps {
+  padding-left: 20px;
+  line-height: 2;
+}
 del {
   color: var(--muted-text);
 }
