@@ -37,15 +37,15 @@ const decodeBucket = (value) =>
 /**
  * Creates the repository of unit statuses as the server reported them, stored in hash buckets.
  * @param {import('./encryptedStore').EncryptedStore} store
- * @param {(projectId: string) => void} onCorruptBucket
  */
-export const createUnitRepository = (store, onCorruptBucket) => {
+export const createUnitRepository = (store) => {
   // Saving a batch looks up again the 200 units that were just scanned.
   const recentBuckets = new Map();
+  const corruptProjectIds = new Set();
 
   const readBuckets = async (projectId, names) => {
     const values = await store.readMany(names);
-    if (values.includes(CORRUPT)) onCorruptBucket(projectId);
+    if (values.includes(CORRUPT)) corruptProjectIds.add(projectId);
     return values.map(decodeBucket);
   };
 
@@ -60,6 +60,8 @@ export const createUnitRepository = (store, onCorruptBucket) => {
     });
 
   return {
+    /** The projects in which a bucket was found corrupt; their statuses need a full download. */
+    corruptProjectIds,
     findUnit: async (projectId, unitId) => {
       const name = getBucketName(projectId, unitId);
       if (!recentBuckets.has(name)) {

@@ -7,7 +7,7 @@ import {
 } from './limits';
 import { formatNumberInput, parseNumber } from './numbers';
 
-/** @typedef {import('../api/schema').components['schemas']['FieldDef']} FieldDef */
+/** @typedef {import('../api/schema').components['schemas']['FieldDefinition']} FieldDef */
 
 const ABSENT = { value: null };
 

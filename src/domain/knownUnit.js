@@ -104,3 +104,12 @@ export const mergeTicket = (serverState, transactions, ticket) => {
     ...transactions.filter((item) => !isEarlier(item)),
   ];
 };
+
+/**
+ * Tells whether a queue row still applies on top of the server's report: it is unsent, or was
+ * accepted after the report was requested.
+ * @param {{ syncState: string, sentSequence: number | null }} row
+ * @param {number} coveredSequence The last `sentSequence` at the time of that request.
+ */
+export const isOverlaid = ({ syncState, sentSequence }, coveredSequence) =>
+  syncState === 'sent' ? sentSequence > coveredSequence : syncState !== 'failed';

@@ -25,7 +25,7 @@ const checkValue = ({ fieldKey, limitValue }, { transaction }, isBeyondLimit) =>
 };
 
 const checkGeofence = (params, { transaction, location }) => {
-  if (!hasCoordinates(transaction) || !hasCoordinates(location)) return null;
+  if (!location || !hasCoordinates(transaction)) return null;
   const distanceM = computeDistanceM(transaction, location);
   return distanceM > location.radiusM + (transaction.gpsAccuracyM ?? 0)
     ? { distanceM: Math.round(distanceM), radiusM: location.radiusM }

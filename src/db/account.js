@@ -1,0 +1,97 @@
+import { openCachedRow } from './cachedRow';
+import { createCipher, generateKey } from './cipher';
+import { openConfigurationRepository } from './configurationRepository';
+import { createEncryptedStore } from './encryptedStore';
+import { createPhotoRepository } from './photoRepository';
+import { openQueueRepository } from './queueRepository';
+import { awaitStorage } from './storageErrors';
+import { createUnitRepository } from './unitRepository';
+
+/** @typedef {NonNullable<Awaited<ReturnType<typeof openAccount>>>} Account */
+
+/**
+ * @typedef {object} Session
+ * @property {import('../api/schema').components['schemas']['User']} user
+ * @property {import('../api/schema').components['schemas']['Project'][]} projects
+ * @property {number} deviceNumber Also identifies this sign-in.
+ * @property {number} unitCounter The counter of the last generated unit ID.
+ * @property {number} expiresAt Epoch milliseconds.
+ * @property {string | null} projectId
+ * @property {string | null} locationId
+ */
+
+const CACHED_ROW_DEFAULTS = {
+  session: null,
+  endReason: null,
+  forms: [],
+  retainedInputs: {},
+  tickets: [],
+  // By project: the units that are on their way, and the stockpiles.
+  listedUnits: {},
+  // By project: `{ cursor, coveredSequence }` of the unit status download.
+  downloads: {},
+  syncState: { sentSequence: 0, verifiedSequence: 0, lastSyncAt: null },
+};
+
+/**
+ * Opens the local data of one user on one server.
+ * @param {import('../context/services').Services} services
+ * @param {{ id: string, serverUrl: string }} descriptor
+ * @param {{ createsKey: boolean }} options Without `createsKey`, an account that has no key
+ *   resolves to null. A keychain error always rejects.
+ */
+export const openAccount = async ({ storage, keychain, files }, { id, serverUrl }, { createsKey }) => {
+  const keyService = `lodeline.${id}.key`;
+  const tokensService = `lodeline.${id}.tokens`;
+  const directory = `photos/${id}`;
+
+  let key = await awaitStorage(keychain.getSecret(keyService));
+  if (key === null) {
+    if (!createsKey) return null;
+    key = generateKey();
+    await awaitStorage(keychain.setSecret(keyService, key));
+  }
+  let tokens = JSON.parse(await awaitStorage(keychain.getSecret(tokensService))) ?? {};
+
+  const cipher = createCipher(key);
+  const store = createEncryptedStore({ storage, cipher, keyPrefix: `${id}/` });
+  const rowNames = await store.listNames();
+  const cachedRows = await Promise.all(
+    Object.entries(CACHED_ROW_DEFAULTS).map(async ([name, defaultValue]) => [
+      name,
+      await openCachedRow(store, name, defaultValue),
+    ]),
+  );
+
+  return {
+    id,
+    serverUrl,
+    store,
+    ...Object.fromEntries(cachedRows),
+    configurations: await openConfigurationRepository(store, rowNames),
+    queue: await openQueueRepository(store, rowNames),
+    photos: createPhotoRepository({ store, directory, files, cipher }),
+    units: createUnitRepository(store),
+    /** By form ID: the result of its save, or null if it was discarded. */
+    closedForms: new Map(),
+    /** @returns {{ token?: string, uploadToken?: string }} The stored tokens. */
+    getTokens: () => tokens,
+    /**
+     * Call it within `store.write`, which a wiped account rejects.
+     * @param {{ token?: string, uploadToken?: string }} newTokens
+     */
+    setTokens: async (newTokens) => {
+      await awaitStorage(keychain.setSecret(tokensService, JSON.stringify(newTokens)));
+      tokens = newTokens;
+    },
+    /** Deletes the tokens first, so that an interrupted wipe leaves the user signed out. */
+    wipe: async () => {
+      await awaitStorage(keychain.deleteSecret(tokensService));
+      tokens = {};
+      store.close();
+      await store.removeAll('');
+      await awaitStorage(files.deletePath(directory));
+      await awaitStorage(keychain.deleteSecret(keyService));
+    },
+  };
+};

@@ -1,0 +1,28 @@
+/**
+ * Deletes the files of those photos that no queue item and no stored form references.
+ * @param {import('./account').Account} account
+ * @param {string[]} photoIds
+ */
+export const deleteUnusedPhotos = async ({ photos, forms }, photoIds) => {
+  const records = await photos.readRecords(photoIds);
+  const formPhotoIds = forms.get().flatMap((form) => form.photos.map(({ id }) => id));
+  const unusedIds = photoIds.filter((id, index) => !records[index] && !formPhotoIds.includes(id));
+  for (const id of unusedIds) await photos.deleteFiles(id);
+};
+
+/**
+ * Stages the removal of queue items, of their photo references and of the forms that edit them.
+ * @param {import('./account').Account} account
+ * @param {import('./encryptedStore').WriteBatch} batch
+ * @param {string[]} ids
+ * @returns {Promise<string[]>} The photo IDs to pass to `deleteUnusedPhotos` after the commit.
+ */
+export const removeQueueItems = async ({ queue, photos, forms }, batch, ids) => {
+  const items = await queue.readItems(ids);
+  const removedIds = items.flatMap((item) => item?.transaction.photoIds ?? []);
+  queue.removeItems(batch, ids);
+  await photos.changeReferences(batch, { removedIds });
+  const keptForms = forms.get().filter(({ replacesId }) => !ids.includes(replacesId));
+  if (keptForms.length < forms.get().length) forms.set(batch, keptForms);
+  return [...new Set(removedIds)];
+};

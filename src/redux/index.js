@@ -1,0 +1,10 @@
+export { selectIsOnline, selectLaunchStatus, selectServerUrl, selectSettings } from './appSlice';
+export * from './appThunks';
+export * from './captureSelectors';
+export * from './captureThunks';
+export * from './queueSelectors';
+export * from './queueThunks';
+export { serverApi, useGetDashboardQuery } from './serverApi';
+export * from './sessionSelectors';
+export * from './sessionThunks';
+export { selectSync } from './syncSlice';
