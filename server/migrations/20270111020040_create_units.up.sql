@@ -17,7 +17,7 @@ CREATE TABLE units (
   dispatch_destination_id BINARY(16) NULL,
   balance DECIMAL(30, 6) NULL,
   overdue_at DATETIME(3) NULL,
-  checkpoint MEDIUMBLOB NULL,
+  checkpoint MEDIUMTEXT NULL,
   updated_at DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
   PRIMARY KEY (tenant_id, project_id, id),
   KEY units_by_update (tenant_id, project_id, updated_at, id),

@@ -28,7 +28,7 @@ func getSubject(transaction *model.Transaction) subject {
 	}
 	// The day is that of the device's UTC offset, which no later configuration can change.
 	_, offsetSeconds := transaction.CapturedAt.Zone()
-	day := transaction.EffectiveAt.In(time.FixedZone("", offsetSeconds)).Format(time.DateOnly)
+	day := model.FormatLocalDate(transaction.EffectiveAt, time.FixedZone("", offsetSeconds))
 	return subject{
 		TransactionID: transaction.ID,
 		UnitID:        transaction.UnitID,

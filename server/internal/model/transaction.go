@@ -61,12 +61,13 @@ type Transaction struct {
 	IsOutsideAssignment bool   `json:"-" db:"is_outside_assignment"`
 }
 
-// ListUnitIDs returns the units whose chains contain the capture.
-func (c *Capture) ListUnitIDs() []string {
-	if c.StockpileUnitID == nil {
-		return []string{c.UnitID}
+// ListUnitKeys returns the units whose chains contain the capture.
+func (c *Capture) ListUnitKeys() []UnitKey {
+	unitIDs := []string{c.UnitID}
+	if c.StockpileUnitID != nil {
+		unitIDs = append(unitIDs, *c.StockpileUnitID)
 	}
-	return []string{c.UnitID, *c.StockpileUnitID}
+	return BuildUnitKeys(c.ProjectID, unitIDs)
 }
 
 // DeviceTime is a device's clock reading. It is stored as RFC 3339 text, which keeps its UTC

@@ -15,6 +15,15 @@ type UnitKey struct {
 	UnitID    string
 }
 
+// BuildUnitKeys returns the keys of unitIDs in one project.
+func BuildUnitKeys(projectID ID, unitIDs []string) []UnitKey {
+	keys := make([]UnitKey, len(unitIDs))
+	for index, unitID := range unitIDs {
+		keys[index] = UnitKey{ProjectID: projectID, UnitID: unitID}
+	}
+	return keys
+}
+
 // Unit is the state derived from a unit's chain. The Last fields are nil when every transaction
 // of the chain is voided.
 type Unit struct {

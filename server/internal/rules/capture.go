@@ -37,6 +37,8 @@ func NormalizeCapture(capture *model.Capture) error {
 
 func findShapeProblem(capture *model.Capture) string {
 	distinctPhotoIDs := slices.Compact(slices.SortedFunc(slices.Values(capture.PhotoIDs), model.CompareIDs))
+	// Parsing accepts some UTC offsets, such as +24:00, that cannot be encoded again.
+	_, timeErr := capture.CapturedAt.MarshalText()
 	switch {
 	case capture.ID.IsZero():
 		return "id is required"
@@ -44,8 +46,8 @@ func findShapeProblem(capture *model.Capture) string {
 		return "configVersion must be a positive 32-bit integer"
 	case capture.Values == nil:
 		return "values is required"
-	case capture.CapturedAt.IsZero():
-		return "capturedAt is required"
+	case capture.CapturedAt.IsZero() || timeErr != nil:
+		return "capturedAt must be an RFC 3339 time"
 	case (capture.Lat == nil) != (capture.Lng == nil):
 		return "lat and lng must be given together"
 	case capture.Lat != nil && (math.Abs(*capture.Lat) > 90 || math.Abs(*capture.Lng) > 180):
@@ -89,7 +91,7 @@ func ValidateCapture(configuration *model.Configuration, capture *model.Capture,
 	if err := validateStockpile(configuration, txType, unitType, capture); err != nil {
 		return err
 	}
-	return ValidateValues(txType, capture.Values)
+	return ValidateValues(txType, capture.Values, isLateEntry)
 }
 
 func validateDestination(configuration *model.Configuration, txType *model.TxType, destinationID *model.ID) error {

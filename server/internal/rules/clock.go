@@ -27,11 +27,10 @@ func IsPlausibleTime(candidate, receivedAt time.Time) bool {
 // ComputeEffectiveTime returns the time at which a transaction counts, in UTC and to the
 // millisecond, and whether the device's clock is to be flagged.
 func ComputeEffectiveTime(capturedAt, receivedAt time.Time, skewSeconds int64) (effectiveAt time.Time, isFlagged bool) {
-	skewMagnitude := float64(max(skewSeconds, -skewSeconds))
-	isFlagged = skewMagnitude > flaggedSkew.Seconds()
+	isFlagged = exceedsSkew(skewSeconds, flaggedSkew)
 	correctedAt := time.Unix(capturedAt.Unix()+skewSeconds, int64(capturedAt.Nanosecond()))
 	switch {
-	case skewMagnitude > ignoredSkew.Seconds() && IsPlausibleTime(correctedAt, receivedAt):
+	case exceedsSkew(skewSeconds, ignoredSkew) && IsPlausibleTime(correctedAt, receivedAt):
 		effectiveAt = correctedAt
 	case IsPlausibleTime(capturedAt, receivedAt):
 		effectiveAt = capturedAt
@@ -39,4 +38,17 @@ func ComputeEffectiveTime(capturedAt, receivedAt time.Time, skewSeconds int64) (
 		effectiveAt, isFlagged = receivedAt, true
 	}
 	return effectiveAt.UTC().Truncate(time.Millisecond), isFlagged
+}
+
+// MeasureClockError returns the seconds by which a flagged device's clock was behind: at the
+// upload if it was still wrong then, and otherwise at the capture.
+func MeasureClockError(capturedAt, effectiveAt time.Time, skewSeconds int64) int64 {
+	if exceedsSkew(skewSeconds, flaggedSkew) {
+		return skewSeconds
+	}
+	return ComputeSkewSeconds(effectiveAt, &capturedAt)
+}
+
+func exceedsSkew(skewSeconds int64, limit time.Duration) bool {
+	return max(skewSeconds, -skewSeconds) > int64(limit/time.Second)
 }

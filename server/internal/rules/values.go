@@ -36,16 +36,20 @@ func NormalizeValues(values model.Values) model.Values {
 	return normalized
 }
 
-// ValidateValues checks normalized values against the fields of txType.
-func ValidateValues(txType *model.TxType, values model.Values) error {
+// ValidateValues checks normalized values against the fields of txType. A late entry needs no
+// signature, because its paper ticket carries it.
+func ValidateValues(txType *model.TxType, values model.Values, isLateEntry bool) error {
 	for _, key := range slices.Sorted(maps.Keys(values)) {
 		if txType.FindField(key) == nil {
 			return model.NewInvalidError(CodeInvalidValue, "%s has no field %.64q.", txType.Name, key)
 		}
 	}
 	for index := range txType.Fields {
-		field := &txType.Fields[index]
-		if err := validateField(field, values); err != nil {
+		field := txType.Fields[index]
+		if isLateEntry && field.Kind == model.FieldSignature {
+			field.Required = false
+		}
+		if err := validateField(&field, values); err != nil {
 			return model.NewInvalidError(CodeInvalidValue, "%s %v.", field.Label, err)
 		}
 	}

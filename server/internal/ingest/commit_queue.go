@@ -1,0 +1,102 @@
+package ingest
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"sync"
+	"time"
+
+	"lodeline/internal/model"
+)
+
+const (
+	maxSharedCommitSize = 200
+	sharedCommitTimeout = 15 * time.Second
+)
+
+type commitFunc func(ctx context.Context, tenantID model.ID, submissions []*submission) ([]Result, error)
+
+// commitQueue lets concurrent posts of a tenant share one commit. Otherwise each would wait for
+// the disk while it holds a rollup row that the others need. A lone post is not delayed.
+type commitQueue struct {
+	commit commitFunc
+
+	mutex sync.Mutex
+	// pending has an entry, possibly empty, for each tenant whose drain goroutine is running.
+	pending map[model.ID][]queuedSubmission
+}
+
+type queuedSubmission struct {
+	submission *submission
+	// result is closed without a value if the shared commit fails.
+	result chan Result
+}
+
+func newCommitQueue(commit commitFunc) *commitQueue {
+	return &commitQueue{commit: commit, pending: map[model.ID][]queuedSubmission{}}
+}
+
+// share waits for the commit that includes submission. If isCommitted is false, the caller
+// must commit it alone, so that one failing post cannot fail the others.
+func (q *commitQueue) share(ctx context.Context, tenantID model.ID, submission *submission) (result Result, isCommitted bool) {
+	queued := queuedSubmission{submission: submission, result: make(chan Result, 1)}
+	q.mutex.Lock()
+	waiting, isDraining := q.pending[tenantID]
+	q.pending[tenantID] = append(waiting, queued)
+	q.mutex.Unlock()
+	if !isDraining {
+		go q.drain(tenantID)
+	}
+	select {
+	case result, isCommitted = <-queued.result:
+		return result, isCommitted
+	case <-ctx.Done():
+		return Result{}, false
+	}
+}
+
+func (q *commitQueue) drain(tenantID model.ID) {
+	for group := q.takeGroup(tenantID); len(group) > 0; group = q.takeGroup(tenantID) {
+		results, err := q.commitGroup(tenantID, group)
+		if err != nil {
+			slog.Warn("shared commit failed", "tenantID", tenantID, "submissionCount", len(group), "error", err)
+		}
+		for index, queued := range group {
+			if err == nil {
+				queued.result <- results[index]
+			}
+			close(queued.result)
+		}
+	}
+}
+
+func (q *commitQueue) takeGroup(tenantID model.ID) []queuedSubmission {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	waiting := q.pending[tenantID]
+	if len(waiting) == 0 {
+		delete(q.pending, tenantID)
+		return nil
+	}
+	size := min(len(waiting), maxSharedCommitSize)
+	q.pending[tenantID] = waiting[size:]
+	return waiting[:size]
+}
+
+// commitGroup has its own context, because no single request may cancel the others.
+func (q *commitQueue) commitGroup(tenantID model.ID, group []queuedSubmission) (results []Result, err error) {
+	// Outside a request's goroutine, a panic would stop the process.
+	defer func() {
+		if cause := recover(); cause != nil {
+			err = fmt.Errorf("panic: %v", cause)
+		}
+	}()
+	ctx, cancel := context.WithTimeout(context.Background(), sharedCommitTimeout)
+	defer cancel()
+	submissions := make([]*submission, len(group))
+	for index, queued := range group {
+		submissions[index] = queued.submission
+	}
+	return q.commit(ctx, tenantID, submissions)
+}
