@@ -3,6 +3,8 @@ CREATE TABLE tenants (
   slug VARCHAR(63) NOT NULL,
   name VARCHAR(200) NOT NULL,
   last_device_number INT NOT NULL DEFAULT 0,
+  -- Incremented when an account changes or a device is revoked, so that open sockets check again.
+  access_version BIGINT NOT NULL DEFAULT 0,
   created_at DATETIME(3) NOT NULL,
   PRIMARY KEY (id),
   UNIQUE KEY tenants_slug (slug),

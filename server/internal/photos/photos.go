@@ -110,7 +110,13 @@ func (s *Service) Read(ctx context.Context, scope model.Scope, photoID model.ID)
 		return model.Photo{}, nil, err
 	}
 	if photo.UserID != scope.UserID {
-		return model.Photo{}, nil, model.ErrNotFound
+		canView, err := s.store.CanViewPhoto(ctx, scope, photoID)
+		if err != nil {
+			return model.Photo{}, nil, err
+		}
+		if !canView {
+			return model.Photo{}, nil, model.ErrNotFound
+		}
 	}
 	encrypted, err := s.directory.readFile(getFileName(photo))
 	if err != nil {

@@ -76,8 +76,10 @@ func (s *Store) RecordDeviceSync(ctx context.Context, tenantID, deviceID model.I
 
 // RevokeDeviceSession ends a device session. Revoking it again changes nothing.
 func (s *Store) RevokeDeviceSession(ctx context.Context, tenantID, deviceID model.ID, revokedAt time.Time) error {
-	_, err := s.db.ExecContext(ctx,
-		`UPDATE device_sessions SET revoked_at = ? WHERE tenant_id = ? AND id = ? AND revoked_at IS NULL`,
-		revokedAt, tenantID, deviceID)
-	return wrapError("revoke device session", err)
+	return wrapError("revoke device session", s.changeAccess(ctx, tenantID, func(tx *sqlx.Tx) error {
+		_, err := tx.ExecContext(ctx,
+			`UPDATE device_sessions SET revoked_at = ? WHERE tenant_id = ? AND id = ? AND revoked_at IS NULL`,
+			revokedAt, tenantID, deviceID)
+		return err
+	}))
 }

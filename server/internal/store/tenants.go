@@ -3,6 +3,8 @@ package store
 import (
 	"context"
 
+	"github.com/jmoiron/sqlx"
+
 	"lodeline/internal/model"
 )
 
@@ -37,4 +39,15 @@ func (s *Store) ListTenants(ctx context.Context) ([]model.Tenant, error) {
 	var tenants []model.Tenant
 	err := s.db.SelectContext(ctx, &tenants, selectTenants+`ORDER BY created_at, id`)
 	return tenants, wrapError("list tenants", err)
+}
+
+// changeAccess runs operation in a transaction that increments the tenant's
+// access version, and so holds the lock on the tenant's row.
+func (s *Store) changeAccess(ctx context.Context, tenantID model.ID, operation func(tx *sqlx.Tx) error) error {
+	return s.runInTransaction(ctx, func(tx *sqlx.Tx) error {
+		if _, err := tx.ExecContext(ctx, `UPDATE tenants SET access_version = access_version + 1 WHERE id = ?`, tenantID); err != nil {
+			return err
+		}
+		return operation(tx)
+	})
 }

@@ -71,11 +71,7 @@ func (s *Store) UpdateUser(ctx context.Context, tenantID, userID model.ID,
 	change func(user *model.User, administrators []model.User) error,
 ) (model.User, error) {
 	var user model.User
-	err := s.runInTransaction(ctx, func(tx *sqlx.Tx) error {
-		var lockedID model.ID
-		if err := tx.GetContext(ctx, &lockedID, `SELECT id FROM tenants WHERE id = ? FOR UPDATE`, tenantID); err != nil {
-			return err
-		}
+	err := s.changeAccess(ctx, tenantID, func(tx *sqlx.Tx) error {
 		administrators, err := selectUsers(ctx, tx, `u.tenant_id = ? AND u.role = ?`, tenantID, model.RoleAdmin)
 		if err != nil {
 			return err
@@ -93,7 +89,9 @@ func (s *Store) UpdateUser(ctx context.Context, tenantID, userID model.ID,
 
 // AddMembership assigns a user to a project that they are not yet a member of.
 func (s *Store) AddMembership(ctx context.Context, tenantID, userID model.ID, membership model.Membership) error {
-	return wrapError("insert membership", insertMemberships(ctx, s.db, tenantID, userID, []model.Membership{membership}))
+	return wrapError("insert membership", s.changeAccess(ctx, tenantID, func(tx *sqlx.Tx) error {
+		return insertMemberships(ctx, tx, tenantID, userID, []model.Membership{membership})
+	}))
 }
 
 // ListUsers returns every user of the tenant, by username.
