@@ -11,3 +11,5 @@ output-options:
     - health
     - accounts
     - photos
+    - transactions
+    - events

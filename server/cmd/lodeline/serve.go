@@ -16,6 +16,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"golang.org/x/sync/errgroup"
 
+	"lodeline/internal/jobs"
 	"lodeline/internal/middleware"
 )
 
@@ -51,13 +52,17 @@ func runServe(ctx context.Context, in invocation) error {
 	return s.serve(ctx)
 }
 
-// serve runs the listeners until ctx ends or one of them fails.
+// serve runs the listeners, jobs and live updates until ctx ends or one of them fails.
 func (s *services) serve(ctx context.Context) error {
 	trustedProxies, err := parseTrustedProxies(s.settings.TrustedProxies)
 	if err != nil {
 		return err
 	}
 	tlsConfig, err := loadTLSConfig(s.settings)
+	if err != nil {
+		return err
+	}
+	scheduledJobs, err := s.listJobs()
 	if err != nil {
 		return err
 	}
@@ -77,6 +82,10 @@ func (s *services) serve(ctx context.Context) error {
 			return s.serveHTTP(ctx, "METRICS_ADDRESS", s.settings.MetricsAddress, nil, metricsMux)
 		})
 	}
+	group.Go(func() error {
+		return jobs.NewScheduler(s.store, s.logger, registry).Run(ctx, scheduledJobs)
+	})
+	s.events.Run(ctx)
 	return group.Wait()
 }
 

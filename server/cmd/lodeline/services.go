@@ -8,12 +8,16 @@ import (
 
 	"lodeline/internal/auth"
 	"lodeline/internal/backoffice"
+	"lodeline/internal/events"
 	"lodeline/internal/httpapi"
+	"lodeline/internal/ingest"
 	"lodeline/internal/photos"
 	"lodeline/internal/projects"
 	"lodeline/internal/store"
 	"lodeline/internal/users"
 )
+
+const changePollInterval = time.Second
 
 // services is the object graph of one server instance.
 type services struct {
@@ -23,6 +27,8 @@ type services struct {
 	auth     *auth.Service
 	projects *projects.Service
 	photos   *photos.Service
+	ingest   *ingest.Service
+	events   *events.Hub
 }
 
 func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (*services, error) {
@@ -41,6 +47,8 @@ func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (
 	}
 	s.auth = auth.NewService(st, signingKey, time.Now)
 	s.projects = projects.NewService(st, time.Now)
+	s.ingest = ingest.NewService(st, s.projects, time.Now)
+	s.events = events.NewHub(st, logger, changePollInterval)
 	return s, nil
 }
 
@@ -52,6 +60,8 @@ func (s *services) newRouter() http.Handler {
 		Auth:     s.auth,
 		Projects: s.projects,
 		Photos:   s.photos,
+		Ingest:   s.ingest,
+		Events:   s.events,
 		Logger:   s.logger,
 		Now:      time.Now,
 	}))

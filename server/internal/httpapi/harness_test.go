@@ -11,7 +11,9 @@ import (
 	"lodeline/api"
 	"lodeline/internal/apitest"
 	"lodeline/internal/auth"
+	"lodeline/internal/events"
 	"lodeline/internal/httpapi"
+	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 	"lodeline/internal/photos"
 	"lodeline/internal/projects"
@@ -42,6 +44,8 @@ func newHarness(t *testing.T) *harness {
 	h.Store = testdb.Open(t)
 	h.Auth = auth.NewService(h.Store, bytes.Repeat([]byte{1}, 32), h.Now)
 	h.Projects = projects.NewService(h.Store, h.Now)
+	h.Ingest = ingest.NewService(h.Store, h.Projects, h.Now)
+	h.Events = events.NewHub(h.Store, h.Logger, 20*time.Millisecond)
 	var err error
 	if h.Photos, err = photos.NewService(h.Store, h.photoDirectory, bytes.Repeat([]byte{2}, 32), h.Now); err != nil {
 		t.Fatal(err)

@@ -9,6 +9,8 @@ import (
 
 	"lodeline/api"
 	"lodeline/internal/auth"
+	"lodeline/internal/events"
+	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 	"lodeline/internal/photos"
 	"lodeline/internal/projects"
@@ -21,6 +23,8 @@ type Options struct {
 	Auth     *auth.Service
 	Projects *projects.Service
 	Photos   *photos.Service
+	Ingest   *ingest.Service
+	Events   *events.Hub
 	Logger   *slog.Logger
 	Now      func() time.Time
 }
