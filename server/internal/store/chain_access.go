@@ -19,7 +19,9 @@ func (s *Store) CanViewPhoto(ctx context.Context, scope model.Scope, photoID mod
 	}
 	unitIDsByProject := map[model.ID][]string{}
 	for _, capture := range captures {
-		unitIDsByProject[capture.ProjectID] = append(unitIDsByProject[capture.ProjectID], capture.ListUnitIDs()...)
+		for _, key := range capture.ListUnitKeys() {
+			unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
+		}
 	}
 	for projectID, unitIDs := range unitIDsByProject {
 		if canView, err := s.canViewAnyChain(ctx, scope, projectID, unitIDs); canView || err != nil {
