@@ -7,6 +7,7 @@ export * from './configuration';
 export * from './distance';
 export * from './fields';
 export * from './form';
+export * from './formEditing';
 export * from './knownUnit';
 export * from './limits';
 export * from './numbers';

@@ -1,59 +1,63 @@
 import { useRef, useState } from 'react';
-
+import { Keyboard } from 'react-native';
 import { useServices } from '../context/services';
-
 import { useGpsWatch } from './useGpsFix';
 
 /**
- * Returns whether a form cannot be saved until the location permission is granted.
- * @param {object} form
- * @param {object} txType
- * @param {{ isRefused: boolean }} permission
- * @returns {boolean}
+ * Runs one submission of a form at a time and keeps its error. `status` is `locating` while a type
+ * that requires GPS waits for a fix or its timeout.
+ * @param {import('../domain/form').Form} form
+ * @param {{ requiresGps: boolean }} txType
  */
-export const isLocationPermissionRequired = (form, txType, permission) =>
-  Boolean(txType.requiresGps) && permission.isRefused && !form.fix && !form.replacesId;
-
-/**
- * Runs one submission at a time, with the form's capture time and GPS fix filled in.
- * `submitStatus` is `locating` while a type that requires GPS waits for a fix or its timeout.
- */
-export const useFormSubmit = () => {
+export const useFormSubmit = (form, txType) => {
   const { clock } = useServices();
   const gpsWatch = useGpsWatch();
-  const [submitStatus, setSubmitStatus] = useState('idle');
+  const [status, setStatus] = useState('idle');
+  const [failure, setFailure] = useState(null);
   // State would let a second tap through before the next render.
-  const isSubmitting = useRef(false);
+  const isRunning = useRef(false);
 
-  const getFix = async (txType) => {
-    const { tracker, permission } = gpsWatch;
-    if (permission.isRefused) return null;
-    const fix = tracker.getFreshFix();
-    if (fix || !txType.requiresGps) return fix;
-    setSubmitStatus('locating');
-    return tracker.waitForFix();
+  const getCurrentFix = () =>
+    gpsWatch.permission.isRefused ? null : gpsWatch.tracker.getFreshFix();
+
+  /** Returns the form with the current time and fix, unless it has a capture time already. */
+  const previewForm = () =>
+    form.capturedAt === null ? { ...form, capturedAt: clock.now(), fix: getCurrentFix() } : form;
+
+  /** Like `previewForm`, but waits for a fix that the type requires. */
+  const stampForm = async () => {
+    const stampedForm = previewForm();
+    const canWait = form.capturedAt === null && !gpsWatch.permission.isRefused;
+    if (stampedForm.fix || !txType.requiresGps || !canWait) return stampedForm;
+    Keyboard.dismiss();
+    setStatus('locating');
+    const fix = await gpsWatch.tracker.waitForFix();
+    setStatus('saving');
+    return { ...stampedForm, fix };
   };
 
-  /**
-   * @param {object} form One that has a capture time keeps it, and its fix.
-   * @param {object} txType
-   * @param {(stampedForm: object) => Promise<void>} handleForm
-   */
-  const submitForm = async (form, txType, handleForm) => {
-    if (isSubmitting.current) return;
-    isSubmitting.current = true;
+  const runSubmission = async (submit) => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setStatus('saving');
+    setFailure(null);
     try {
-      const stampedForm =
-        form.capturedAt === null
-          ? { ...form, capturedAt: clock.now(), fix: await getFix(txType) }
-          : form;
-      setSubmitStatus('saving');
-      await handleForm(stampedForm);
+      await submit();
+    } catch (error) {
+      setFailure({ formId: form.id, error });
     } finally {
-      isSubmitting.current = false;
-      setSubmitStatus('idle');
+      isRunning.current = false;
+      setStatus('idle');
     }
   };
 
-  return { gpsWatch, submitStatus, submitForm };
+  return {
+    gpsWatch,
+    status,
+    isBusy: status !== 'idle',
+    error: failure?.formId === form.id ? failure.error : null,
+    previewForm,
+    stampForm,
+    runSubmission,
+  };
 };

@@ -23,7 +23,7 @@ export default {
   saveAllWithSummary: 'Save all · %{summary}',
   unitCount: { one: '%{count} unit', other: '%{count} units' },
   saved: { one: '%{count} unit saved', other: '%{count} units saved' },
-  warningCount: { one: '%{count} has a warning', other: '%{count} have a warning' },
+  scannedWhileSaving: 'That label was not added while saving. Scan it again.',
   blockedCount: {
     one: '%{count} unit cannot be saved and stays in the list',
     other: '%{count} units cannot be saved and stay in the list',

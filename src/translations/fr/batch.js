@@ -24,7 +24,7 @@ export default {
   saveAllWithSummary: 'Tout enregistrer · %{summary}',
   unitCount: { one: '%{count} unité', other: '%{count} unités' },
   saved: { one: '%{count} unité enregistrée', other: '%{count} unités enregistrées' },
-  warningCount: { one: '%{count} a un avertissement', other: '%{count} ont un avertissement' },
+  scannedWhileSaving: 'Étiquette non ajoutée pendant l’enregistrement. Scannez-la de nouveau.',
   blockedCount: {
     one: '%{count} unité ne peut pas être enregistrée et reste dans la liste',
     other: '%{count} unités ne peuvent pas être enregistrées et restent dans la liste',

@@ -2,9 +2,8 @@ export default {
   unitId: 'Numéro d’unité',
   scan: 'Scanner',
   scanStockpile: 'Scanner la pile',
-  newId: 'Nouveau numéro',
+  newId: 'Nouveau',
   unitType: 'Type d’unité',
-  validUnitId: 'Numéro valide',
   ticketRead: 'Billet lu pour %{unitId}',
   sameAsLast: 'Comme le précédent',
   destination: 'Destination',
@@ -32,6 +31,7 @@ export default {
   changeLocation: 'Changer de site',
   clear: {
     action: 'Effacer la fiche',
+    confirm: 'Tout effacer',
     title: 'Effacer cette fiche ?',
     message: 'Votre saisie et ses photos seront supprimées.',
   },
@@ -56,17 +56,15 @@ export default {
   edit: {
     subtitle: '%{location} · Modification',
     title: 'Modifier la saisie',
-    refused: 'Refusé : %{reason}',
     typeRemoved: 'Ce type n’existe plus',
     notEditable: 'Cette saisie n’est pas modifiable',
     notEditableMessage: 'Retournez aux envois pour la renvoyer ou la supprimer.',
     discardTitle: 'Abandonner vos modifications ?',
     discardMessage: 'La saisie reste telle quelle dans les envois.',
     discard: 'Abandonner',
-    back: 'Retour aux envois',
   },
   ticket: {
-    show: 'Voir le billet',
+    show: 'Voir le billet de %{unitId}',
     title: 'Billet de transport',
     instructions:
       'Faites photographier ce billet par le chauffeur, ou imprimez-le. Il sera scanné à l’arrivée.',

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+export default (theme) =>
+  StyleSheet.create({
+    camera: { height: '30%', minHeight: theme.spacing(33) },
+    typing: {
+      gap: theme.spacing(2),
+      paddingHorizontal: theme.spacing(4),
+      paddingVertical: theme.spacing(3),
+    },
+    inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.spacing(2) },
+    input: { flex: 1 },
+    cameraButton: {
+      width: theme.sizes.control,
+      height: theme.sizes.control,
+      borderRadius: theme.radii.control,
+      backgroundColor: theme.colors.primary,
+    },
+  });

@@ -1,0 +1,125 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { View } from 'react-native';
+import { getCommonQuantityUnit, getStatusLabel } from '../../../domain';
+import { useStyles } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import ButtonRow from '../../buttons/buttonRow';
+import Banner from '../../feedback/banner';
+import ChoiceField from '../../inputs/choiceField';
+import { useErrorText } from '../../inputs/fieldsForm/errorText';
+import Screen from '../../layout/screen';
+import { describeBreaches } from '../breachText';
+import ExceptionSheet from '../exceptionSheet';
+import FormBody from '../formBody';
+import FormStatus from '../formStatus';
+import IncomingLoads from '../incomingLoads';
+import SaveButton from '../saveButton';
+import UnitIdField from '../unitIdField';
+import { useTransactionForm } from './controller';
+import createStyles from './styles';
+
+/**
+ * The screen of a single-unit form. `notices` go above the unit ID, `actions` after the photos, and
+ * `secondaryButton` beside Save.
+ * @param {{ editor: import('../../../hooks/useFormEditor').FormEditor, saveLabel: string,
+ *   onSaved: (transaction: object) => void, header: import('react').ReactNode,
+ *   notices?: import('react').ReactNode, actions?: import('react').ReactNode,
+ *   secondaryButton?: import('react').ReactNode }} props
+ */
+const TransactionForm = ({
+  editor,
+  saveLabel,
+  onSaved,
+  header,
+  notices,
+  actions,
+  secondaryButton,
+}) => {
+  const styles = useStyles(createStyles);
+  const { t } = useTranslation();
+  const getErrorText = useErrorText();
+  const controller = useTransactionForm(editor, onSaved);
+  const { check, knownUnit, isIdValid, blocks, ruleWarnings } = controller;
+  const { form, configuration, cameraPermission, focus, edit } = editor;
+
+  const errors = editor.getVisibleErrors(check.errors);
+  const loadTypes = configuration.unitTypes.filter(({ isStockpile }) => !isStockpile);
+  const quantityUnit = check.unitType?.quantityUnit ?? getCommonQuantityUnit(loadTypes);
+  const idError = errors.unitId?.code === 'required' ? { code: 'unitIdRequired' } : errors.unitId;
+  const status = knownUnit && getStatusLabel(configuration, knownUnit.status);
+
+  return (
+    <Screen
+      isScrollable
+      isPadded={false}
+      scrollRef={focus.scrollRef}
+      header={header}
+      footer={
+        <>
+          <FormStatus editor={editor} quantity={check.quantity} quantityUnit={quantityUnit} />
+          <ButtonRow weights={[1, 6]}>
+            {secondaryButton}
+            <SaveButton editor={editor} label={saveLabel} onPress={() => controller.save()} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <FormBody editor={editor} errors={errors} quantityUnit={quantityUnit} actions={actions}>
+        {notices}
+        <View ref={focus.getAnchorRef('unitId')} style={styles.unit}>
+          <UnitIdField
+            ref={focus.getInputRef('unitId')}
+            acceptsTickets
+            label={t('capture.unitId')}
+            scanLabel={t('capture.scan')}
+            value={form.unitId}
+            error={!isIdValid && getErrorText(idError)}
+            hint={[check.unitType?.name, status].filter(Boolean).join(' · ')}
+            unitTypes={configuration.unitTypes}
+            newIdUnitTypes={loadTypes}
+            isValid={isIdValid && blocks.length === 0}
+            isCameraRefused={cameraPermission.isRefused}
+            onChangeText={(unitId) => edit({ unitId, unitTypeId: null }, 'unitId')}
+            onCode={controller.enterCode}
+          />
+          {check.unitTypeOptions.length > 1 && (
+            <ChoiceField
+              label={t('capture.unitType')}
+              options={check.unitTypeOptions.map(({ id, name }) => ({ value: id, label: name }))}
+              value={form.unitTypeId}
+              error={getErrorText(idError)}
+              onChange={(unitTypeId) => edit({ unitTypeId })}
+            />
+          )}
+          {!isIdValid && !form.replacesId && (
+            <IncomingLoads
+              editor={editor}
+              onSelect={({ id, unitTypeId }) => controller.enterCode(id, { unitTypeId })}
+            />
+          )}
+          {blocks.length > 0 && (
+            <Banner
+              tone="danger"
+              icon={Ban}
+              message={describeBreaches(blocks, t)}
+              actionLabel={t('capture.exception.action')}
+              onAction={check.canOverride ? controller.openException : undefined}
+            />
+          )}
+          {ruleWarnings.length > 0 && (
+            <Banner tone="warning" message={describeBreaches(ruleWarnings, t)} />
+          )}
+        </View>
+      </FormBody>
+      <ExceptionSheet
+        key={form.id}
+        isVisible={controller.isExceptionOpen}
+        commonReasons={configuration.project.overrideReasons}
+        onSubmit={controller.save}
+        onClose={controller.closeException}
+      />
+    </Screen>
+  );
+};
+
+export default TransactionForm;
