@@ -2,7 +2,6 @@
 package auth
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"net/netip"
@@ -92,15 +91,11 @@ func (s *Service) RecordSync(ctx context.Context, device model.DeviceSession) er
 }
 
 func (s *Service) verifyPassword(ctx context.Context, name, tenantSlug, password string) (model.User, error) {
-	dummyHash, err := getDummyHash()
-	if err != nil {
-		return model.User{}, err
-	}
 	user, err := s.store.GetUserBySignInName(ctx, name, tenantSlug)
 	if err != nil && !errors.Is(err, model.ErrNotFound) {
 		return model.User{}, err
 	}
-	if !MatchesPassword(cmp.Or(user.PasswordHash, dummyHash), password) {
+	if !MatchesPassword(selectHash(user), password) || user.PasswordHash == "" {
 		return model.User{}, ErrInvalidCredentials
 	}
 	return user, nil

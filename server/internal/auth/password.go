@@ -1,19 +1,19 @@
 package auth
 
 import (
-	"crypto/rand"
+	"cmp"
 	"fmt"
-	"sync"
 
 	"golang.org/x/crypto/bcrypt"
+
+	"lodeline/internal/model"
 )
 
 // MaxPasswordBytes is the longest input that bcrypt hashes.
 const MaxPasswordBytes = 72
 
-// getDummyHash returns the hash that is compared when a user has none, so that
-// sign-in does the same work for an unknown username as for a known one.
-var getDummyHash = sync.OnceValues(func() (string, error) { return HashPassword(rand.Text()) })
+// dummyHash is a hash of random bytes at the cost that HashPassword uses.
+const dummyHash = "$2a$10$ZZoevgiSxWwkSu7LTIfJH.kKWpQ7bFyDvWjOsgiiZQ7Y57WcBGxBK"
 
 // HashPassword returns the bcrypt hash of password.
 func HashPassword(password string) (string, error) {
@@ -28,4 +28,10 @@ func HashPassword(password string) (string, error) {
 func MatchesPassword(hash, password string) bool {
 	// bcrypt ignores the bytes past its limit when it compares.
 	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= MaxPasswordBytes
+}
+
+// selectHash returns dummyHash for a user without a password, so that sign-in
+// does the same work for an unknown username as for a known one.
+func selectHash(user model.User) string {
+	return cmp.Or(user.PasswordHash, dummyHash)
 }

@@ -1,0 +1,11 @@
+package jobs_test
+
+import (
+	"testing"
+
+	"lodeline/internal/testdb"
+)
+
+func TestMain(m *testing.M) {
+	testdb.Run(m)
+}

@@ -1,0 +1,11 @@
+package users_test
+
+import (
+	"testing"
+
+	"lodeline/internal/testdb"
+)
+
+func TestMain(m *testing.M) {
+	testdb.Run(m)
+}
