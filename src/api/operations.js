@@ -40,8 +40,16 @@ export const OPERATIONS = {
   countAnomalies: { method: 'GET', path: '/anomalies/count', member: 'openCount' },
   getAnomaly: { method: 'GET', path: '/anomalies/{id}', member: 'anomaly' },
   updateAnomaly: { method: 'PATCH', path: '/anomalies/{id}', member: 'transactionId' },
-  updateAnomalyGroup: { method: 'PATCH', path: '/anomaly-groups/{groupKey}', member: 'updatedCount' },
+  updateAnomalyGroup: {
+    method: 'PATCH',
+    path: '/anomaly-groups/{groupKey}',
+    member: 'updatedCount',
+  },
   getDashboard: { method: 'GET', path: '/dashboard', member: 'unitsByStatus' },
-  exportTransactions: { method: 'GET', path: '/exports/transactions', contentType: /csv|sheet|ld\+json/ },
+  exportTransactions: {
+    method: 'GET',
+    path: '/exports/transactions',
+    contentType: /csv|sheet|ld\+json/,
+  },
   exportMovements: { method: 'GET', path: '/exports/movements', contentType: /csv|sheet/ },
 };

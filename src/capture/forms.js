@@ -25,8 +25,12 @@ export const writeForm = (account, form) =>
 export const deleteForm = async (account, formId) => {
   const photoIds = await account.store.write((batch) => {
     const forms = account.forms.get();
-    account.forms.set(batch, forms.filter(({ id }) => id !== formId));
-    if (!account.closedForms.has(formId)) batch.onCommit(() => account.closedForms.set(formId, null));
+    account.forms.set(
+      batch,
+      forms.filter(({ id }) => id !== formId),
+    );
+    if (!account.closedForms.has(formId))
+      batch.onCommit(() => account.closedForms.set(formId, null));
     return findById(forms, formId)?.photos.map(({ id }) => id) ?? [];
   });
   await deleteUnusedPhotos(account, photoIds);

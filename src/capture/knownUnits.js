@@ -24,7 +24,8 @@ export const findCurrentConfiguration = (account, projectId) => {
 
 const findTxType = (account, { projectId, configVersion, txTypeId }) => {
   const configuration =
-    account.configurations.find(projectId, configVersion) ?? findCurrentConfiguration(account, projectId);
+    account.configurations.find(projectId, configVersion) ??
+    findCurrentConfiguration(account, projectId);
   return findById(configuration?.txTypes ?? [], txTypeId);
 };
 
@@ -69,7 +70,9 @@ export const readKnownUnits = (account, projectId, unitIds) => {
     .filter((row) => row.projectId === projectId && row.syncState !== 'failed')
     .forEach((row) => rowsByUnitId.get(row.unitId).push(row));
   return Promise.all(
-    unitIds.map((unitId) => computeKnownUnit(account, { projectId, unitId, rows: rowsByUnitId.get(unitId) })),
+    unitIds.map((unitId) =>
+      computeKnownUnit(account, { projectId, unitId, rows: rowsByUnitId.get(unitId) }),
+    ),
   );
 };
 

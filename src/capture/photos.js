@@ -25,7 +25,10 @@ export const importPhoto = async ({ images, files, clock }, { photos }, { uri, p
   const temporaryUris = [uri];
 
   const writeResizedCopy = async (source, { maxSide, quality, isThumbnail }) => {
-    const copy = await images.resizeImage(source.uri, { ...limitLongSide(source, maxSide), quality });
+    const copy = await images.resizeImage(source.uri, {
+      ...limitLongSide(source, maxSide),
+      quality,
+    });
     temporaryUris.push(copy.uri);
     await photos.writeFile(id, await files.readTemporaryFile(copy.uri), { isThumbnail });
     return copy;

@@ -91,7 +91,10 @@ export const buildEditForm = async (account, { id, locale }) => {
 export const readLocalHistory = async (account, { projectId, unitId }) => {
   const rows = account.queue
     .listRows()
-    .filter((row) => row.projectId === projectId && (row.unitId === unitId || row.stockpileUnitId === unitId));
+    .filter(
+      (row) =>
+        row.projectId === projectId && (row.unitId === unitId || row.stockpileUnitId === unitId),
+    );
   const transactions = [];
   await forEachChunk(rows, ITEMS_PER_READ, async (chunk) => {
     const items = await account.queue.readItems(chunk.map(({ id }) => id));

@@ -48,11 +48,16 @@ const createRefusal = (form, [entry]) =>
     ? new AppError('invalidForm', { details: entry.check.errors })
     : new AppError('blocked', { details: entry?.check.blocks ?? [] });
 
-const createItem = ({ check, knownUnit, isOverridden }, { sharedMembers, overrideReason, original }) => {
+const createItem = (
+  { check, knownUnit, isOverridden },
+  { sharedMembers, overrideReason, original },
+) => {
   const warnings = [...check.blocks, ...check.warnings];
   // An edited item keeps its position in the chain.
   const previousTransactionId =
-    original?.unitId === check.unitId ? original.previousTransactionId : knownUnit.lastTransactionId;
+    original?.unitId === check.unitId
+      ? original.previousTransactionId
+      : knownUnit.lastTransactionId;
   const transaction = {
     id: createId(),
     ...check.content,
@@ -76,7 +81,10 @@ const stageRetainedInputs = (account, batch, { form, configuration }) => {
     .filter(({ key, retainValue }) => retainValue && (form.inputs[key] ?? '') !== '')
     .map(({ key }) => [key, form.inputs[key]]);
   if (entries.length === 0) return;
-  const inputsByTxType = { ...account.retainedInputs.get(), [form.txTypeId]: Object.fromEntries(entries) };
+  const inputsByTxType = {
+    ...account.retainedInputs.get(),
+    [form.txTypeId]: Object.fromEntries(entries),
+  };
   account.retainedInputs.set(batch, inputsByTxType);
 };
 
@@ -95,7 +103,8 @@ const stageSave = async (account, batch, request) => {
     .filter(({ isSavable }) => isSavable)
     .map((entry) => createItem(entry, { sharedMembers, overrideReason, original }));
   const blockedRows = entries.filter(({ isSavable }) => !isSavable).map(({ row }) => row);
-  const remainingForm = blockedRows.length > 0 ? { ...form, id: createId(), rows: blockedRows } : null;
+  const remainingForm =
+    blockedRows.length > 0 ? { ...form, id: createId(), rows: blockedRows } : null;
 
   if (original) account.queue.replaceItem(batch, original.id, items[0]);
   else account.queue.addItems(batch, items);

@@ -40,7 +40,11 @@ const CACHED_ROW_DEFAULTS = {
  * @param {{ createsKey: boolean }} options Without `createsKey`, an account that has no key
  *   resolves to null. A keychain error always rejects.
  */
-export const openAccount = async ({ storage, keychain, files }, { id, serverUrl }, { createsKey }) => {
+export const openAccount = async (
+  { storage, keychain, files },
+  { id, serverUrl },
+  { createsKey },
+) => {
   const keyService = `lodeline.${id}.key`;
   const tokensService = `lodeline.${id}.tokens`;
   const directory = `photos/${id}`;

@@ -16,7 +16,9 @@ export const getConfigurationKey = (projectId, configVersion) => `${projectId}/$
  */
 export const openConfigurationRepository = async (store, rowNames) => {
   const getKey = ({ project }) => getConfigurationKey(project.id, project.configVersion);
-  const storedDocuments = await store.readMany(rowNames.filter((name) => name.startsWith(ROW_PREFIX)));
+  const storedDocuments = await store.readMany(
+    rowNames.filter((name) => name.startsWith(ROW_PREFIX)),
+  );
   let documentsByKey = Object.fromEntries(
     storedDocuments
       .filter((document) => document !== null && document !== CORRUPT)
@@ -41,7 +43,9 @@ export const openConfigurationRepository = async (store, rowNames) => {
     keepOnly: (batch, references) => {
       const unusedKeys = Object.keys(documentsByKey).filter((key) => {
         const { id, configVersion } = documentsByKey[key].project;
-        return !references.some((item) => item.projectId === id && item.configVersion === configVersion);
+        return !references.some(
+          (item) => item.projectId === id && item.configVersion === configVersion,
+        );
       });
       if (unusedKeys.length === 0) return;
       unusedKeys.forEach((key) => batch.remove(ROW_PREFIX + key));

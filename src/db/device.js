@@ -61,7 +61,9 @@ export const openDevice = async (services) => {
     openOtherAccounts: () =>
       runExclusively(async () => {
         const descriptors = listOtherDescriptors(record.activeAccountId);
-        const accounts = await Promise.all(descriptors.map((item) => openOnce(item).catch(() => null)));
+        const accounts = await Promise.all(
+          descriptors.map((item) => openOnce(item).catch(() => null)),
+        );
         return accounts.filter(Boolean);
       }),
     activateAccount: (serverUrl, userId) =>

@@ -72,7 +72,9 @@ export const createEncryptedStore = ({ storage, keyPrefix, cipher }) => {
   };
 
   const listKeys = async (namePrefix) =>
-    (await awaitStorage(storage.getAllKeys())).filter((key) => key.startsWith(keyPrefix + namePrefix));
+    (await awaitStorage(storage.getAllKeys())).filter((key) =>
+      key.startsWith(keyPrefix + namePrefix),
+    );
 
   const removeKeys = (keys) =>
     forEachChunk(keys, MAX_KEYS_PER_CALL, (chunk) => awaitStorage(storage.removeMany(chunk)));

@@ -21,7 +21,8 @@ export const NOT_UPLOADED_STATE = { uploadState: 'pending', remoteHandle: null }
  *   cipher: ReturnType<typeof import('./cipher').createCipher> }} parameters
  */
 export const createPhotoRepository = ({ store, directory, files, cipher }) => {
-  const getFileName = (id, isThumbnail) => `${directory}/${id}${isThumbnail ? THUMBNAIL_SUFFIX : ''}`;
+  const getFileName = (id, isThumbnail) =>
+    `${directory}/${id}${isThumbnail ? THUMBNAIL_SUFFIX : ''}`;
 
   const readRecords = async (ids) =>
     (await store.readMany(ids.map((id) => RECORD_PREFIX + id))).map((record) =>

@@ -36,7 +36,9 @@ export const openQueueIndex = async (store, rowNames) => {
     const changedPages = new Map();
     const getPage = (pageNumber) => changedPages.get(pageNumber) ?? pages.get(pageNumber) ?? [];
 
-    for (const pageNumber of new Set([...replacements.keys()].map((id) => pageNumberById.get(id)))) {
+    for (const pageNumber of new Set(
+      [...replacements.keys()].map((id) => pageNumberById.get(id)),
+    )) {
       const rows = getPage(pageNumber).map((row) =>
         replacements.has(row.id) ? replacements.get(row.id) : row,
       );

@@ -51,7 +51,10 @@ export const createUnitRepository = (store) => {
 
   const writeBuckets = (projectId, buckets) =>
     store.write(async (batch) => {
-      const storedBuckets = await readBuckets(projectId, buckets.map(([name]) => name));
+      const storedBuckets = await readBuckets(
+        projectId,
+        buckets.map(([name]) => name),
+      );
       buckets.forEach(([name, changedUnits], index) => {
         const keptUnits = storedBuckets[index].filter(({ id }) => !changedUnits.has(id));
         batch.put(name, encodeColumns([...keptUnits, ...changedUnits.values()], STORED_FIELDS));
@@ -89,7 +92,9 @@ export const createUnitRepository = (store) => {
           buckets.get(name).set(unit.id, unit);
         },
         flush: async () => {
-          await forEachChunk([...buckets], BUCKETS_PER_WRITE, (chunk) => writeBuckets(projectId, chunk));
+          await forEachChunk([...buckets], BUCKETS_PER_WRITE, (chunk) =>
+            writeBuckets(projectId, chunk),
+          );
           buckets.clear();
         },
       };

@@ -1,3 +1,21 @@
+// Maps each ID to its predecessor's, without the references that lie on a cycle.
+const findPredecessorIds = (transactions) => {
+  const predecessorIds = new Map(transactions.map((item) => [item.id, item.previousTransactionId]));
+  const visitedIds = new Set();
+  for (const transaction of transactions) {
+    const path = [];
+    let { id } = transaction;
+    while (predecessorIds.has(id) && !visitedIds.has(id)) {
+      visitedIds.add(id);
+      path.push(id);
+      id = predecessorIds.get(id);
+    }
+    const cycleIds = path.includes(id) ? path.slice(path.indexOf(id)) : [];
+    cycleIds.forEach((cycleId) => predecessorIds.delete(cycleId));
+  }
+  return predecessorIds;
+};
+
 /**
  * Orders one unit's transactions as the server does: by time, then ID, with each one's
  * predecessors first. A missing or cyclic `previousTransactionId` is ignored.
@@ -11,6 +29,7 @@ export const orderChain = (transactions) => {
     (a, b) => getTime(a) - getTime(b) || (a.id < b.id ? -1 : 1),
   );
   const unemitted = new Map(byTime.map((transaction) => [transaction.id, transaction]));
+  const predecessorIds = findPredecessorIds(transactions);
 
   return byTime.flatMap(({ id }) => {
     const lineage = [];
@@ -18,7 +37,7 @@ export const orderChain = (transactions) => {
     while (transaction) {
       unemitted.delete(transaction.id);
       lineage.push(transaction);
-      transaction = unemitted.get(transaction.previousTransactionId);
+      transaction = unemitted.get(predecessorIds.get(transaction.id));
     }
     return lineage.reverse();
   });

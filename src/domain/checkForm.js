@@ -6,14 +6,25 @@ import { computeQuantity } from './quantity';
 import { evaluateRules } from './rules';
 import { matchUnitTypes, normalizeUnitId, resolveUnitType, validateUnitId } from './unitId';
 
-const checkStockpileId = (unitTypes, stockpileUnitId, unitId) => {
+const isVolume = ({ quantityUnit }) => quantityUnit === 'm3';
+
+const checkStockpileId = (unitTypes, { stockpileUnitId, unitId }, unitType) => {
   const idError = validateUnitId(stockpileUnitId);
   if (idError) return idError;
   if (stockpileUnitId === unitId) return { code: 'sameAsUnit' };
-  return matchUnitTypes(unitTypes, stockpileUnitId).some(({ isStockpile }) => isStockpile)
-    ? null
-    : { code: 'notStockpile' };
+  const stockpileType = matchUnitTypes(unitTypes, stockpileUnitId).find((type) => type.isStockpile);
+  if (!stockpileType) return { code: 'notStockpile' };
+  const isCompatible = !unitType || isVolume(unitType) === isVolume(stockpileType);
+  return isCompatible ? null : { code: 'incompatibleStockpile' };
 };
+
+// A stockpile's balance needs the quantity, even if its field is configured as optional.
+const listFields = (txType) =>
+  txType.fields.map((field) =>
+    usesStockpile(txType) && field.key === txType.quantityField
+      ? { ...field, required: true }
+      : field,
+  );
 
 const checkPhotoCount = (txType, photoCount) => {
   if (photoCount < txType.photoMin) return { code: 'tooFewPhotos', min: txType.photoMin };
@@ -54,7 +65,7 @@ export const checkForm = ({ configuration, form, knownUnit, locale, now }) => {
     knownUnitTypeId: unit.unitTypeId,
     chosenUnitTypeId: form.unitTypeId,
   });
-  const { values, errors: fieldErrors } = parseFields(txType.fields, form.inputs, locale);
+  const { values, errors: fieldErrors } = parseFields(listFields(txType), form.inputs, locale);
   const quantity = computeQuantity(txType, values);
 
   const content = omitAbsent({
@@ -76,9 +87,7 @@ export const checkForm = ({ configuration, form, knownUnit, locale, now }) => {
 
   const errors = omitAbsent({
     unitId: error,
-    stockpileUnitId: usesStockpile(txType)
-      ? checkStockpileId(unitTypes, content.stockpileUnitId, unitId)
-      : null,
+    stockpileUnitId: usesStockpile(txType) ? checkStockpileId(unitTypes, content, unitType) : null,
     destinationLocationId: checkDestination(txType, content.destinationLocationId),
     photos: checkPhotoCount(txType, form.photos.length),
     quantity: quantity < 0 ? { code: 'negativeQuantity' } : null,

@@ -15,6 +15,8 @@ import { HOUR_MS, MINUTE_MS } from './time';
  * @property {Record<string, unknown>} measurement
  */
 
+const roundToTenth = (number) => Math.round(number * 10) / 10;
+
 const hasCoordinates = ({ lat, lng }) => typeof lat === 'number' && typeof lng === 'number';
 
 const getElapsedMs = (since, transaction) => Date.parse(transaction.capturedAt) - Date.parse(since);
@@ -36,7 +38,7 @@ const checkDuplicate = ({ windowMinutes }, { transaction, unit }) => {
   const lastTime = unit.lastTimeByTxType[transaction.txTypeId];
   if (!lastTime) return null;
   const minutes = Math.abs(getElapsedMs(lastTime, transaction)) / MINUTE_MS;
-  return minutes < windowMinutes ? { minutes: Math.floor(minutes) } : null;
+  return minutes < windowMinutes ? { minutes: roundToTenth(minutes) } : null;
 };
 
 const checkGap = ({ statuses, maxHours }, { transaction, txType, unit }) => {
@@ -46,9 +48,7 @@ const checkGap = ({ statuses, maxHours }, { transaction, txType, unit }) => {
   const entry = unit.statusHistory[entryIndex];
   if (!isLeaving || !entry) return null;
   const hours = getElapsedMs(entry.since, transaction) / HOUR_MS;
-  return hours > maxHours
-    ? { hours: Math.round(hours * 10) / 10, maxHours, hasArrived: true }
-    : null;
+  return hours > maxHours ? { hours: roundToTenth(hours), maxHours, hasArrived: true } : null;
 };
 
 const checkDestination = (params, { transaction, unit: { dispatchDestinationId } }) =>
@@ -102,7 +102,8 @@ const checkGps = ({ transaction, txType }) => {
   if (!hasCoordinates(transaction)) return [createGpsWarning('gpsMissing')];
   const { gpsAccuracyM: accuracyM, gpsMocked } = transaction;
   return [
-    accuracyM > MAX_GPS_ACCURACY_M && createGpsWarning('gpsInaccurate', { accuracyM }),
+    accuracyM > MAX_GPS_ACCURACY_M &&
+      createGpsWarning('gpsInaccurate', { accuracyM: Math.round(accuracyM) }),
     gpsMocked && createGpsWarning('gpsMocked'),
   ].filter(Boolean);
 };

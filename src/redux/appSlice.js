@@ -26,4 +26,5 @@ export const appSlice = createSlice({
 });
 
 export const { updateApp } = appSlice.actions;
-export const { selectLaunchStatus, selectServerUrl, selectSettings, selectIsOnline } = appSlice.selectors;
+export const { selectLaunchStatus, selectServerUrl, selectSettings, selectIsOnline } =
+  appSlice.selectors;

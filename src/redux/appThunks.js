@@ -5,7 +5,10 @@ import { endExpiredSession } from '../sync/session';
 import { updateApp } from './appSlice';
 import { startRuntime } from './runtime';
 
-const describeDevice = (device) => ({ serverUrl: device.getServerUrl(), settings: device.getSettings() });
+const describeDevice = (device) => ({
+  serverUrl: device.getServerUrl(),
+  settings: device.getSettings(),
+});
 
 const openLocalData = async (services) => {
   const device = await openDevice(services);
@@ -31,7 +34,9 @@ export const launchApp =
         Object.assign(app, { device });
         Object.assign(app, { runtime: startRuntime({ services, device, dispatch, getState }) });
       } catch (error) {
-        dispatch(updateApp({ launchStatus: error.code === 'newerFormat' ? 'newerFormat' : 'unreadable' }));
+        dispatch(
+          updateApp({ launchStatus: error.code === 'newerFormat' ? 'newerFormat' : 'unreadable' }),
+        );
         return;
       }
       const requestedSync = app.runtime.requestSync();

@@ -1,7 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { findById, isOverlaid } from '../domain';
-import { selectConfiguration, selectLocation, selectProject, STABLE_LIST_OPTIONS } from './sessionSelectors';
+import {
+  selectConfiguration,
+  selectLocation,
+  selectProject,
+  STABLE_LIST_OPTIONS,
+} from './sessionSelectors';
 
 const NO_UNITS = [];
 
@@ -20,7 +25,8 @@ export const selectForms = createSelector(
  * @param {object} state
  * @param {string} txTypeId
  */
-export const selectRetainedInputs = (state, txTypeId) => state.account.retainedInputs[txTypeId] ?? null;
+export const selectRetainedInputs = (state, txTypeId) =>
+  state.account.retainedInputs[txTypeId] ?? null;
 
 /** Selects the units on their way to the chosen location, oldest first. */
 export const selectIncomingUnits = createSelector(
@@ -32,7 +38,9 @@ export const selectIncomingUnits = createSelector(
     (state) => state.account.downloads[selectProjectId(state)]?.coveredSequence ?? 0,
   ],
   (units, location, configuration, rows, coveredSequence) => {
-    const incomingUnits = units.filter((unit) => location && unit.destinationLocationId === location.id);
+    const incomingUnits = units.filter(
+      (unit) => location && unit.destinationLocationId === location.id,
+    );
     if (incomingUnits.length === 0) return NO_UNITS;
     const incomingIds = new Set(incomingUnits.map(({ id }) => id));
     const isArrival = (row) =>
@@ -40,7 +48,9 @@ export const selectIncomingUnits = createSelector(
       isOverlaid(row, coveredSequence) &&
       findById(configuration.txTypes, row.txTypeId)?.nextStatus;
     const arrivedIds = new Set(
-      rows.filter((row) => incomingIds.has(row.unitId) && isArrival(row)).map(({ unitId }) => unitId),
+      rows
+        .filter((row) => incomingIds.has(row.unitId) && isArrival(row))
+        .map(({ unitId }) => unitId),
     );
     return incomingUnits
       .filter(({ id }) => !arrivedIds.has(id))

@@ -45,7 +45,10 @@ export const saveForm =
 export const addPhoto =
   ({ uri }) =>
   async (dispatch, getState, { services, getAccount }) =>
-    importPhoto(services, getAccount(), { uri, photoQuality: selectSettings(getState()).photoQuality });
+    importPhoto(services, getAccount(), {
+      uri,
+      photoQuality: selectSettings(getState()).photoQuality,
+    });
 
 /**
  * Deletes a photo that was removed from a form.
@@ -98,7 +101,11 @@ export const lookUpUnit =
 export const readScan =
   (text) =>
   async (dispatch, getState, { services, getAccount }) =>
-    acceptScan(getAccount(), { text, projectId: selectProject(getState())?.id, now: services.clock.now() });
+    acceptScan(getAccount(), {
+      text,
+      projectId: selectProject(getState())?.id,
+      now: services.clock.now(),
+    });
 
 /**
  * Resolves to a new ID for a unit that has no label.

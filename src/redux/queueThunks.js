@@ -58,4 +58,7 @@ export const createEditForm =
 export const loadLocalHistory =
   ({ unitId, projectId }) =>
   async (dispatch, getState, { getAccount }) =>
-    readLocalHistory(getAccount(), { unitId, projectId: projectId ?? selectProject(getState())?.id });
+    readLocalHistory(getAccount(), {
+      unitId,
+      projectId: projectId ?? selectProject(getState())?.id,
+    });

@@ -90,7 +90,9 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
   };
 
   const watchActiveAccount = () => {
-    replaceWatcher('account', () => device.getActiveAccount()?.store.subscribe(mirrorActiveAccount));
+    replaceWatcher('account', () =>
+      device.getActiveAccount()?.store.subscribe(mirrorActiveAccount),
+    );
     mirrorActiveAccount();
   };
 

@@ -17,7 +17,10 @@ const fetchDashboard = async (parameters, queryApi) => {
   const { project, from, to } = parameters;
   const { services, getAccount } = queryApi.extra;
   const { store } = getAccount();
-  const { data: figures, error } = await callOperation({ operation: 'getDashboard', parameters }, queryApi);
+  const { data: figures, error } = await callOperation(
+    { operation: 'getDashboard', parameters },
+    queryApi,
+  );
   if (figures) {
     const dashboard = { figures, from, to, fetchedAt: services.clock.now() };
     // Full storage must not hide figures that arrived.

@@ -22,7 +22,8 @@ export const selectUser = (state) => selectSession(state)?.user ?? null;
  * Selects whether the user is a supervisor or an administrator.
  * @param {object} state
  */
-export const selectIsSupervisor = (state) => ['supervisor', 'admin'].includes(selectUser(state)?.role);
+export const selectIsSupervisor = (state) =>
+  ['supervisor', 'admin'].includes(selectUser(state)?.role);
 
 /**
  * Selects why the last session ended without a sign-out: `expired`, `revoked`, `inactive` or null.
@@ -75,10 +76,13 @@ export const selectProjects = createSelector(
 export const selectAvailableLocations = createSelector(
   [selectProjectConfiguration, selectUser],
   (configuration, user) => {
-    const membership = user?.memberships.find(({ projectId }) => projectId === configuration?.project.id);
+    const membership = user?.memberships.find(
+      ({ projectId }) => projectId === configuration?.project.id,
+    );
     if (!membership) return [];
     return configuration.locations.filter(
-      ({ id, active }) => active && (membership.hasAllLocations || membership.locationIds.includes(id)),
+      ({ id, active }) =>
+        active && (membership.hasAllLocations || membership.locationIds.includes(id)),
     );
   },
   STABLE_LIST_OPTIONS,
@@ -88,13 +92,15 @@ export const selectAvailableLocations = createSelector(
  * Selects the chosen project, or null if none is chosen or it is no longer available.
  * @param {object} state
  */
-export const selectProject = (state) => findById(selectProjects(state), selectSession(state)?.projectId);
+export const selectProject = (state) =>
+  findById(selectProjects(state), selectSession(state)?.projectId);
 
 /**
  * Selects the current configuration of the chosen project, or null.
  * @param {object} state
  */
-export const selectConfiguration = (state) => selectProjectConfiguration(state, selectProject(state)?.id);
+export const selectConfiguration = (state) =>
+  selectProjectConfiguration(state, selectProject(state)?.id);
 
 /** Selects the chosen location, or null if none is chosen or it is no longer available. */
 export const selectLocation = createSelector(
@@ -110,6 +116,8 @@ export const selectAllowedTxTypes = createSelector(
   [selectConfiguration, selectLocation],
   (configuration, location) =>
     location
-      ? configuration.txTypes.filter(({ id, active }) => active && location.allowedTxTypeIds.includes(id))
+      ? configuration.txTypes.filter(
+          ({ id, active }) => active && location.allowedTxTypeIds.includes(id),
+        )
       : [],
 );

@@ -42,7 +42,8 @@ export const createSyncEngine = ({ services, device, isOnline, onStart, onProgre
     clearTimeout(retryTimer);
     onStart();
     const account = device.getActiveAccount();
-    const isSignedIn = () => account === device.getActiveAccount() && Boolean(account?.session.get());
+    const isSignedIn = () =>
+      account === device.getActiveAccount() && Boolean(account?.session.get());
     const run = {
       services,
       device,
@@ -67,7 +68,10 @@ export const createSyncEngine = ({ services, device, isOnline, onStart, onProgre
         const { result, needsRetry } = await executeRun(request.isManual);
         failureCount = needsRetry ? failureCount + 1 : 0;
         if (needsRetry && !isStopped) {
-          retryTimer = setTimeout(() => isOnline() && enqueueRun(false), computeBackoffMs(failureCount));
+          retryTimer = setTimeout(
+            () => isOnline() && enqueueRun(false),
+            computeBackoffMs(failureCount),
+          );
         }
         return result;
       }),

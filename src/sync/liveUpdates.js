@@ -40,7 +40,10 @@ export const watchServerEvents = ({ services, account, onEvent, onReconnect }) =
   };
 
   const openSocket = () => {
-    const { url, protocols } = getEventsSocketArguments(account.serverUrl, account.getTokens().token);
+    const { url, protocols } = getEventsSocketArguments(
+      account.serverUrl,
+      account.getTokens().token,
+    );
     socket = services.createWebSocket(url, protocols);
     socket.onopen = () => {
       if (failureCount > 0) onReconnect();

@@ -40,7 +40,10 @@ const postBatch = async (api, transactions) => {
     const { results } = await api.postTransactionBatch({ transactions });
     const resultsById = new Map(results.map((result) => [result.id, result]));
     return new Map(
-      transactions.map(({ id }) => [id, resultsById.get(id) ?? { status: 'pending', code: 'serverError' }]),
+      transactions.map(({ id }) => [
+        id,
+        resultsById.get(id) ?? { status: 'pending', code: 'serverError' },
+      ]),
     );
   } catch (error) {
     if (error.code === 'offline') throw error;

@@ -51,10 +51,12 @@ export const removeObsoleteTickets = async (account, now) => {
 export const removeUnreferencedData = async (account) => {
   const photoIds = await account.photos.listUnrecordedIds();
   await account.store.write((batch) => {
-    const currentVersions = (account.session.get()?.projects ?? []).map(({ id, configVersion }) => ({
-      projectId: id,
-      configVersion,
-    }));
+    const currentVersions = (account.session.get()?.projects ?? []).map(
+      ({ id, configVersion }) => ({
+        projectId: id,
+        configVersion,
+      }),
+    );
     const references = [...currentVersions, ...account.forms.get(), ...account.queue.listRows()];
     account.configurations.keepOnly(batch, references);
   });

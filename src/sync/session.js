@@ -137,7 +137,9 @@ export const refreshSession = async (services, account) => {
   const newConfigurations = await Promise.all(
     projects
       .filter(({ id, configVersion }) => !account.configurations.find(id, configVersion))
-      .map(({ id, configVersion }) => fetchConfiguration(services, account, { projectId: id, configVersion })),
+      .map(({ id, configVersion }) =>
+        fetchConfiguration(services, account, { projectId: id, configVersion }),
+      ),
   );
 
   const hasAccessChanged = describeAccess(session) !== describeAccess(response);

@@ -65,7 +65,8 @@ export const syncActiveAccount = async (run, account) => {
   let totalCount = 0;
   let itemErrorCode = null;
 
-  const reportProgress = () => run.onProgress({ doneCount: counts.sent + counts.failed, totalCount });
+  const reportProgress = () =>
+    run.onProgress({ doneCount: counts.sent + counts.failed, totalCount });
   const listeners = {
     onStart: (pendingCount) => {
       totalCount = pendingCount;
@@ -89,7 +90,11 @@ export const syncActiveAccount = async (run, account) => {
     const lastSyncAt = run.services.clock.now();
     await runSteps(run, [() => account.syncState.update((state) => ({ ...state, lastSyncAt }))]);
   }
-  return { sentCount: counts.sent, failedCount: counts.failed, errorCode: errorCode ?? itemErrorCode };
+  return {
+    sentCount: counts.sent,
+    failedCount: counts.failed,
+    errorCode: errorCode ?? itemErrorCode,
+  };
 };
 
 /**

@@ -9,7 +9,8 @@ import { AppError } from '../domain';
  * @throws {AppError} `photoLost` if a file is absent or corrupt, or the upload's error.
  */
 export const uploadPhotos = async (api, { photos, store }, transaction) => {
-  const setUploadState = (id, state) => store.write((batch) => photos.setUploadState(batch, [id], state));
+  const setUploadState = (id, state) =>
+    store.write((batch) => photos.setUploadState(batch, [id], state));
   const records = await photos.readRecords(transaction.photoIds);
   const uploadedIds = [];
 

@@ -20,7 +20,10 @@ const writeResults = (account, resultsById, now) =>
       return { syncState: 'sent', syncError: null, sentSequence, sentMs: now };
     };
     account.syncState.set(batch, { ...syncState, sentSequence });
-    account.queue.setStates(batch, [...resultsById].map(([id, result]) => [id, toRowState(result)]));
+    account.queue.setStates(
+      batch,
+      [...resultsById].map(([id, result]) => [id, toRowState(result)]),
+    );
   });
 
 /**
@@ -54,7 +57,9 @@ export const uploadQueue = async ({ api, account, clock, assertRunning, onStart,
     for (const { id, photoIds } of transactions) {
       const earlierPhotoIds = photoIds.filter((photoId) => !uploadedPhotoIds.has(photoId));
       if (resultsById.get(id)?.code === 'unknownPhoto' && earlierPhotoIds.length > 0) {
-        await store.write((batch) => photos.setUploadState(batch, earlierPhotoIds, NOT_UPLOADED_STATE));
+        await store.write((batch) =>
+          photos.setUploadState(batch, earlierPhotoIds, NOT_UPLOADED_STATE),
+        );
         resultsById.set(id, { status: 'pending', code: 'serverError' });
       }
     }
@@ -64,7 +69,11 @@ export const uploadQueue = async ({ api, account, clock, assertRunning, onStart,
     const { transactions } = request;
     request = { transactions: [], length: 0, photoCount: 0 };
     assertRunning();
-    await queue.moveUnsentRows(transactions.map(({ id }) => id), 'pending', 'sending');
+    await queue.moveUnsentRows(
+      transactions.map(({ id }) => id),
+      'pending',
+      'sending',
+    );
     await postTransactions(api, transactions, async (resultsById) => {
       await retryUnknownPhotos(transactions, resultsById);
       await storeResults(resultsById);

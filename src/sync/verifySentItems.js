@@ -19,7 +19,10 @@ const queueAgain = ({ store, queue, photos }, ids) =>
     const items = await queue.readItems(ids);
     const photoIds = items.flatMap((item) => item?.transaction.photoIds ?? []);
     await photos.setUploadState(batch, photoIds, NOT_UPLOADED_STATE);
-    queue.setStates(batch, ids.map((id) => [id, PENDING_STATE]));
+    queue.setStates(
+      batch,
+      ids.map((id) => [id, PENDING_STATE]),
+    );
   });
 
 /**
@@ -33,7 +36,8 @@ export const verifySentItems = async (api, account) => {
   const { sentSequence, verifiedSequence } = account.syncState.get();
   const sentRows = account.queue.listRows().filter(({ syncState }) => syncState === 'sent');
   const newestVerifiedSequence = sentRows.reduce(
-    (newest, row) => (row.sentSequence <= verifiedSequence ? Math.max(newest, row.sentSequence) : newest),
+    (newest, row) =>
+      row.sentSequence <= verifiedSequence ? Math.max(newest, row.sentSequence) : newest,
     0,
   );
   // One response can accept a new item along with a repeat of an old one, so all of its items count.
