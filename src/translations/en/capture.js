@@ -150,6 +150,7 @@ export default {
     unitTypeRequired: 'Choose the kind of unit.',
     notStockpile: 'This is not a stockpile ID.',
     sameAsUnit: 'The stockpile and the unit must differ.',
+    incompatibleStockpile: 'One is measured by weight and the other by volume.',
     invalidTicket: 'This ticket is damaged. Type the unit ID instead.',
     ticketOtherProject: 'This ticket belongs to another project.',
     tooFewPhotos: { one: 'Add at least %{count} photo.', other: 'Add at least %{count} photos.' },

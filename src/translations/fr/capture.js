@@ -151,6 +151,7 @@ export default {
     unitTypeRequired: 'Choisissez le type d’unité.',
     notStockpile: 'Ce n’est pas un numéro de pile.',
     sameAsUnit: 'La pile et l’unité doivent être différentes.',
+    incompatibleStockpile: 'L’une se mesure en poids et l’autre en volume.',
     invalidTicket: 'Ce billet est endommagé. Saisissez plutôt le numéro de l’unité.',
     ticketOtherProject: 'Ce billet appartient à un autre projet.',
     tooFewPhotos: {
