@@ -11,5 +11,10 @@ output-options:
     - health
     - accounts
     - photos
+    - units
+    - anomalies
+    - dashboard
+    - corrections
+    - origins
     - transactions
     - events

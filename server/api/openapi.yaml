@@ -258,7 +258,7 @@ paths:
       tags: [units]
       summary: Search units by ID prefix.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - { name: query, in: query, schema: { type: string } }
         - $ref: '#/components/parameters/Cursor'
       responses:
@@ -271,6 +271,7 @@ paths:
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/Forbidden' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '422': { $ref: '#/components/responses/Unprocessable' }
   /units/{id}:
     get:
       operationId: getUnit
@@ -278,7 +279,7 @@ paths:
       summary: Read one unit's status.
       parameters:
         - $ref: '#/components/parameters/UnitId'
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
       responses:
         '200':
           description: The unit.
@@ -296,7 +297,7 @@ paths:
       summary: Read a unit's transactions in chain order, with their anomalies.
       parameters:
         - $ref: '#/components/parameters/UnitId'
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
       responses:
         '200':
           description: The chain.
@@ -314,7 +315,7 @@ paths:
       summary: Read where a unit's material came from and where it went.
       parameters:
         - $ref: '#/components/parameters/UnitId'
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
       responses:
         '200':
           description: The balance, origins and destinations.
@@ -332,7 +333,7 @@ paths:
       summary: Download a unit's chain-of-custody document.
       parameters:
         - $ref: '#/components/parameters/UnitId'
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
       responses:
         '200':
           description: The document.
@@ -349,7 +350,7 @@ paths:
       summary: List the units that changed since a cursor.
       description: Successive pages and syncs can repeat a unit; they never skip one.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -361,6 +362,7 @@ paths:
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/Forbidden' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '422': { $ref: '#/components/responses/Unprocessable' }
   /units-in-transit:
     get:
       operationId: listUnitsInTransit
@@ -368,7 +370,7 @@ paths:
       summary: List the units on their way to a destination, longest first.
       description: For supervisors and administrators.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -380,6 +382,7 @@ paths:
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/Forbidden' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '422': { $ref: '#/components/responses/Unprocessable' }
 
   /anomalies:
     get:
@@ -388,7 +391,7 @@ paths:
       summary: List anomalies, newest first.
       description: For supervisors and administrators.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - { name: location, in: query, schema: { $ref: '#/components/schemas/Id' } }
         - { name: severity, in: query, schema: { $ref: '#/components/schemas/AnomalySeverity' } }
         - { name: status, in: query, schema: { $ref: '#/components/schemas/AnomalyStatus' } }
@@ -399,7 +402,7 @@ paths:
         - name: group
           in: query
           description: Return only the anomalies with this `groupKey`.
-          schema: { type: string }
+          schema: { $ref: '#/components/schemas/Id' }
         - $ref: '#/components/parameters/Cursor'
       responses:
         '200':
@@ -411,6 +414,7 @@ paths:
         '401': { $ref: '#/components/responses/Unauthorized' }
         '403': { $ref: '#/components/responses/Forbidden' }
         '404': { $ref: '#/components/responses/NotFound' }
+        '422': { $ref: '#/components/responses/Unprocessable' }
   /anomalies/count:
     get:
       operationId: countAnomalies
@@ -418,7 +422,7 @@ paths:
       summary: Count the open anomalies that are not waiting for another device to sync.
       description: For supervisors and administrators.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
       responses:
         '200':
           description: The count.
@@ -479,7 +483,7 @@ paths:
       summary: Set the status of every anomaly of a group, with one comment.
       description: For supervisors and administrators.
       parameters:
-        - { name: groupKey, in: path, required: true, schema: { type: string } }
+        - { name: groupKey, in: path, required: true, schema: { $ref: '#/components/schemas/Id' } }
       requestBody:
         required: true
         content:
@@ -505,7 +509,7 @@ paths:
       summary: Read the four aggregates over a range of local dates.
       description: For supervisors and administrators.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
       responses:
@@ -527,7 +531,7 @@ paths:
       summary: Download the transaction list.
       description: For supervisors and administrators. No cell can run as a formula.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - {
@@ -555,7 +559,7 @@ paths:
       summary: Download one row per movement, from dispatch to arrival.
       description: For supervisors and administrators. No cell can run as a formula.
       parameters:
-        - $ref: '#/components/parameters/Project'
+        - $ref: '#/components/parameters/ProjectFilter'
         - $ref: '#/components/parameters/From'
         - $ref: '#/components/parameters/To'
         - { name: format, in: query, schema: { type: string, enum: [csv, xlsx], default: csv } }
@@ -612,7 +616,7 @@ components:
       required: true
       description: The unit ID, percent-encoded. It may contain `/`.
       schema: { type: string }
-    Project:
+    ProjectFilter:
       name: project
       in: query
       description: Defaults to all of the user's projects.
@@ -1017,6 +1021,7 @@ components:
       properties:
         missingIds: { type: array, items: { $ref: '#/components/schemas/Id' } }
     Transaction:
+      x-go-type: model.TransactionDetail
       type: object
       additionalProperties: false
       required:
@@ -1084,9 +1089,10 @@ components:
     Correction:
       type: object
       additionalProperties: false
-      required: [id, kind, reason, userId, userName, createdAt]
+      required: [id, transactionId, kind, reason, userId, userName, createdAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
+        transactionId: { $ref: '#/components/schemas/Id' }
         kind: { $ref: '#/components/schemas/CorrectionKind' }
         values: { $ref: '#/components/schemas/Values' }
         reason: { type: string }
@@ -1095,6 +1101,7 @@ components:
         createdAt: { type: string, format: date-time }
 
     Unit:
+      x-go-type: model.Unit
       type: object
       additionalProperties: false
       required: [id, projectId, unitTypeId, status]
@@ -1108,11 +1115,14 @@ components:
         lastTxAt: { type: string, format: date-time, nullable: true }
         lastTransactionId: { $ref: '#/components/schemas/OptionalId' }
         lastTxTypeId: { $ref: '#/components/schemas/OptionalId' }
+        dispatchedAt: { type: string, format: date-time, description: Set while in transit. }
+        originLocationId: { $ref: '#/components/schemas/OptionalId' }
         destinationLocationId: { $ref: '#/components/schemas/OptionalId' }
         dispatchedQuantity: { $ref: '#/components/schemas/OptionalDecimal' }
         dispatchDestinationId: { $ref: '#/components/schemas/OptionalId' }
         balance: { $ref: '#/components/schemas/OptionalDecimal' }
     UnitList:
+      x-go-type: model.Page[model.Unit]
       type: object
       additionalProperties: false
       required: [items]
@@ -1120,6 +1130,7 @@ components:
         items: { type: array, items: { $ref: '#/components/schemas/Unit' } }
         nextCursor: { type: string, nullable: true }
     UnitStatusPage:
+      x-go-type: model.UnitChanges
       type: object
       additionalProperties: false
       required: [items, nextCursor, hasMore]
@@ -1128,6 +1139,7 @@ components:
         nextCursor: { type: string, description: Always present; resume from it at the next sync. }
         hasMore: { type: boolean }
     UnitChain:
+      x-go-type: model.Chain
       type: object
       additionalProperties: false
       required: [unit, transactions, anomalies]
@@ -1136,6 +1148,7 @@ components:
         transactions: { type: array, items: { $ref: '#/components/schemas/Transaction' } }
         anomalies: { type: array, items: { $ref: '#/components/schemas/Anomaly' } }
     UnitOrigins:
+      x-go-type: model.Provenance
       type: object
       additionalProperties: false
       required: [quantityUnit, origins, destinations]
@@ -1238,6 +1251,7 @@ components:
         stockpileUnitId: { type: string }
         excessQuantity: { $ref: '#/components/schemas/Decimal' }
     AnomalyList:
+      x-go-type: model.Page[model.Anomaly]
       type: object
       additionalProperties: false
       required: [items]
@@ -1251,6 +1265,7 @@ components:
       properties:
         openCount: { type: integer }
     AnomalyDetail:
+      x-go-type: model.AnomalyDetail
       type: object
       additionalProperties: false
       required: [anomaly, transaction, history]
@@ -1265,17 +1280,18 @@ components:
       additionalProperties: false
       required: [action, createdAt]
       properties:
-        action: { type: string, enum: [opened, cleared, reopened, open, acknowledged, resolved] }
+        action: { type: string, enum: [opened, cleared, reopened, acknowledged, resolved] }
         comment: { type: string, nullable: true }
         userId: { $ref: '#/components/schemas/OptionalId' }
         userName: { type: string, nullable: true }
         createdAt: { type: string, format: date-time }
     AnomalyUpdate:
+      x-go-type: model.AnomalyReview
       type: object
       additionalProperties: false
       required: [status, comment]
       properties:
-        status: { $ref: '#/components/schemas/AnomalyStatus' }
+        status: { type: string, enum: [acknowledged, resolved] }
         comment: { type: string, maxLength: 2000 }
     AnomalyGroupResult:
       type: object
@@ -1285,6 +1301,7 @@ components:
         updatedCount: { type: integer }
 
     Dashboard:
+      x-go-type: model.Dashboard
       type: object
       additionalProperties: false
       required: [unitsByStatus, transactionsPerDay, anomaliesByRule, quantityByLocation]

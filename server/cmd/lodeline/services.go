@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"time"
 
+	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/backoffice"
 	"lodeline/internal/events"
@@ -21,14 +22,15 @@ const changePollInterval = time.Second
 
 // services is the object graph of one server instance.
 type services struct {
-	settings serveSettings
-	logger   *slog.Logger
-	store    *store.Store
-	auth     *auth.Service
-	projects *projects.Service
-	photos   *photos.Service
-	ingest   *ingest.Service
-	events   *events.Hub
+	settings  serveSettings
+	logger    *slog.Logger
+	store     *store.Store
+	auth      *auth.Service
+	projects  *projects.Service
+	photos    *photos.Service
+	ingest    *ingest.Service
+	anomalies *anomalies.Service
+	events    *events.Hub
 }
 
 func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (*services, error) {
@@ -48,6 +50,7 @@ func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (
 	s.auth = auth.NewService(st, signingKey, time.Now)
 	s.projects = projects.NewService(st, time.Now)
 	s.ingest = ingest.NewService(st, s.projects, time.Now)
+	s.anomalies = anomalies.NewService(st, time.Now)
 	s.events = events.NewHub(st, logger, changePollInterval)
 	return s, nil
 }
@@ -56,14 +59,15 @@ func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (
 func (s *services) newRouter() http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", httpapi.New(httpapi.Options{
-		Store:    s.store,
-		Auth:     s.auth,
-		Projects: s.projects,
-		Photos:   s.photos,
-		Ingest:   s.ingest,
-		Events:   s.events,
-		Logger:   s.logger,
-		Now:      time.Now,
+		Store:     s.store,
+		Auth:      s.auth,
+		Projects:  s.projects,
+		Photos:    s.photos,
+		Ingest:    s.ingest,
+		Anomalies: s.anomalies,
+		Events:    s.events,
+		Logger:    s.logger,
+		Now:       time.Now,
 	}))
 	mux.Handle("/admin/", s.newBackOffice())
 	return mux

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"lodeline/api"
+	"lodeline/internal/anomalies"
 	"lodeline/internal/apitest"
 	"lodeline/internal/auth"
 	"lodeline/internal/events"
@@ -45,6 +46,7 @@ func newHarness(t *testing.T) *harness {
 	h.Auth = auth.NewService(h.Store, bytes.Repeat([]byte{1}, 32), h.Now)
 	h.Projects = projects.NewService(h.Store, h.Now)
 	h.Ingest = ingest.NewService(h.Store, h.Projects, h.Now)
+	h.Anomalies = anomalies.NewService(h.Store, h.Now)
 	h.Events = events.NewHub(h.Store, h.Logger, 20*time.Millisecond)
 	var err error
 	if h.Photos, err = photos.NewService(h.Store, h.photoDirectory, bytes.Repeat([]byte{2}, 32), h.Now); err != nil {

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"lodeline/api"
+	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/events"
 	"lodeline/internal/ingest"
@@ -19,14 +20,15 @@ import (
 
 // Options holds the dependencies of the handlers.
 type Options struct {
-	Store    *store.Store
-	Auth     *auth.Service
-	Projects *projects.Service
-	Photos   *photos.Service
-	Ingest   *ingest.Service
-	Events   *events.Hub
-	Logger   *slog.Logger
-	Now      func() time.Time
+	Store     *store.Store
+	Auth      *auth.Service
+	Projects  *projects.Service
+	Photos    *photos.Service
+	Ingest    *ingest.Service
+	Anomalies *anomalies.Service
+	Events    *events.Hub
+	Logger    *slog.Logger
+	Now       func() time.Time
 }
 
 // server implements api.ServerInterface.

@@ -8,6 +8,9 @@ type AnomalyFilter struct {
 	Severity   Severity
 	Status     AnomalyStatus
 	GroupKeys  []ID
+	IDs        []ID
+	// OpenedBy leaves out the anomalies that opened later.
+	OpenedBy time.Time
 	// IsGrouped lists only the latest matching anomaly of each group.
 	IsGrouped bool
 }

@@ -17,22 +17,28 @@ func (s *Store) CanViewPhoto(ctx context.Context, scope model.Scope, photoID mod
 	if err != nil {
 		return false, wrapError("list transactions of photo", err)
 	}
-	unitIDsByProject := map[model.ID][]string{}
+	var keys []model.UnitKey
 	for _, capture := range captures {
-		for _, key := range capture.ListUnitKeys() {
-			unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
-		}
+		keys = append(keys, capture.ListUnitKeys()...)
+	}
+	return s.canViewAnyChain(ctx, scope, keys)
+}
+
+// canViewAnyChain reports whether one of the units was at, or is dispatched to, a location of the scope.
+func (s *Store) canViewAnyChain(ctx context.Context, scope model.Scope, keys []model.UnitKey) (bool, error) {
+	unitIDsByProject := map[model.ID][]string{}
+	for _, key := range keys {
+		unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
 	}
 	for projectID, unitIDs := range unitIDsByProject {
-		if canView, err := s.canViewAnyChain(ctx, scope, projectID, unitIDs); canView || err != nil {
+		if canView, err := s.canViewAnyChainOfProject(ctx, scope, projectID, unitIDs); canView || err != nil {
 			return canView, err
 		}
 	}
 	return false, nil
 }
 
-// canViewAnyChain reports whether one of the units was at, or is dispatched to, a location of the scope.
-func (s *Store) canViewAnyChain(ctx context.Context, scope model.Scope, projectID model.ID, unitIDs []string) (bool, error) {
+func (s *Store) canViewAnyChainOfProject(ctx context.Context, scope model.Scope, projectID model.ID, unitIDs []string) (bool, error) {
 	membership, isMember := scope.FindMembership(projectID)
 	if !isMember || membership.HasAllLocations {
 		return isMember, nil
