@@ -12,30 +12,34 @@ const describeSession = ({ user, session }) => ({
 const listConfigurations = ({ server, user }) =>
   user.memberships.map(({ projectId }) => server.findConfiguration(projectId));
 
-export const accountOperations = {
-  getHealth: () => null,
-  login: ({ username, password }, { server }) => {
-    const user = server.users.find((item) => item.username === username.toLowerCase());
-    if (!user || password !== PASSWORD) throw createServerError(401, 'invalidCredentials');
-    if (!user.active) throw createServerError(403, 'inactive');
-    const session = { userId: user.id, deviceNumber: server.sessions.length + 1, isRevoked: false };
-    server.sessions.push(session);
-    return {
-      ...describeSession({ user, session }),
-      configurations: listConfigurations({ server, user }),
-    };
-  },
-  logout: (parameters, { session }) => {
-    Object.assign(session, { isRevoked: true });
-    return null;
-  },
-  getConfig: (parameters, context) => ({
-    ...describeSession(context),
-    projects: listConfigurations(context).map(({ project }) => project),
-  }),
-  getConfigVersion: ({ project, version }, { server }) => {
-    const configuration = server.findConfiguration(project, version);
-    if (!configuration) throw createServerError(404, 'notFound');
-    return configuration;
-  },
+const getHealth = () => null;
+
+const login = ({ username, password }, { server }) => {
+  const user = server.users.find((item) => item.username === username.toLowerCase());
+  if (!user || password !== PASSWORD) throw createServerError(401, 'invalidCredentials');
+  if (!user.active) throw createServerError(403, 'inactive');
+  const session = { userId: user.id, deviceNumber: server.sessions.length + 1, isRevoked: false };
+  server.sessions.push(session);
+  return {
+    ...describeSession({ user, session }),
+    configurations: listConfigurations({ server, user }),
+  };
 };
+
+const logout = (parameters, { session }) => {
+  Object.assign(session, { isRevoked: true });
+  return null;
+};
+
+const getConfig = (parameters, context) => ({
+  ...describeSession(context),
+  projects: listConfigurations(context).map(({ project }) => project),
+});
+
+const getConfigVersion = ({ project, version }, { server }) => {
+  const configuration = server.findConfiguration(project, version);
+  if (!configuration) throw createServerError(404, 'notFound');
+  return configuration;
+};
+
+export const accountOperations = { getHealth, login, logout, getConfig, getConfigVersion };

@@ -44,38 +44,52 @@ const submitTransaction = (transaction, context) => {
   return { id, status: 'sent', anomalies: [] };
 };
 
+const uploadPhoto = ({ id, jpegBase64 }, { server }) => {
+  server.photos.set(id, jpegBase64);
+  return { remoteHandle: `/photos/${id}` };
+};
+
+const getPhoto = ({ id }, { server }) => {
+  if (!server.photos.has(id)) throw createServerError(404, 'notFound');
+  return { contentType: 'image/jpeg', base64: server.photos.get(id) };
+};
+
+const postTransaction = (transaction, context) => {
+  const result = submitTransaction(transaction, context);
+  if (result.status === 'failed') throw createServerError(422, result.code, result.reason);
+  return result;
+};
+
+const postTransactionBatch = ({ transactions }, context) => ({
+  results: transactions.map((transaction) => submitTransaction(transaction, context)),
+});
+
+const findMissingTransactions = ({ ids }, { server }) => ({
+  missingIds: ids.filter((id) => !server.transactions.has(id)),
+});
+
+const getUnit = ({ id, project }, { server }) => {
+  const unit = server.findUnit(project, id);
+  if (!unit) throw createServerError(404, 'notFound');
+  return unit;
+};
+
+const listUnitStatuses = ({ project, cursor = '0' }, { server }) => {
+  const changes = server.unitChanges.slice(Number(cursor), Number(cursor) + STATUS_PAGE_SIZE);
+  const nextIndex = Number(cursor) + changes.length;
+  return {
+    items: changes.filter(({ projectId }) => projectId === project),
+    nextCursor: String(nextIndex),
+    hasMore: nextIndex < server.unitChanges.length,
+  };
+};
+
 export const transactionOperations = {
-  uploadPhoto: ({ id, jpegBase64 }, { server }) => {
-    server.photos.set(id, jpegBase64);
-    return { remoteHandle: `/photos/${id}` };
-  },
-  getPhoto: ({ id }, { server }) => {
-    if (!server.photos.has(id)) throw createServerError(404, 'notFound');
-    return { contentType: 'image/jpeg', base64: server.photos.get(id) };
-  },
-  postTransaction: (transaction, context) => {
-    const result = submitTransaction(transaction, context);
-    if (result.status === 'failed') throw createServerError(422, result.code, result.reason);
-    return result;
-  },
-  postTransactionBatch: ({ transactions }, context) => ({
-    results: transactions.map((transaction) => submitTransaction(transaction, context)),
-  }),
-  findMissingTransactions: ({ ids }, { server }) => ({
-    missingIds: ids.filter((id) => !server.transactions.has(id)),
-  }),
-  getUnit: ({ id, project }, { server }) => {
-    const unit = server.findUnit(project, id);
-    if (!unit) throw createServerError(404, 'notFound');
-    return unit;
-  },
-  listUnitStatuses: ({ project, cursor = '0' }, { server }) => {
-    const changes = server.unitChanges.slice(Number(cursor), Number(cursor) + STATUS_PAGE_SIZE);
-    const nextIndex = Number(cursor) + changes.length;
-    return {
-      items: changes.filter(({ projectId }) => projectId === project),
-      nextCursor: String(nextIndex),
-      hasMore: nextIndex < server.unitChanges.length,
-    };
-  },
+  uploadPhoto,
+  getPhoto,
+  postTransaction,
+  postTransactionBatch,
+  findMissingTransactions,
+  getUnit,
+  listUnitStatuses,
 };
