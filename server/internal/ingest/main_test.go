@@ -81,11 +81,9 @@ func (h harness) assertKinds(expected ...model.Kind) {
 	assertEqual(h.t, expected, kinds)
 }
 
-func (h harness) amend(scope model.Scope, capture model.Capture, gross string) (*model.Transaction, error) {
-	return h.Ingest.Correct(h.t.Context(), scope, model.Correction{
-		ID: model.NewID(), TransactionID: capture.ID, Kind: model.CorrectionAmend,
-		Values: model.Values{"gross": json.Number(gross)}, Reason: "Typing mistake",
-	})
+// amend replaces the gross weight, as the capture's author.
+func (h harness) amend(capture model.Capture, gross string) error {
+	return h.correctAsAuthor(buildAmendment(capture, model.Values{"gross": json.Number(gross)}))
 }
 
 func (h harness) void(capture model.Capture) {
