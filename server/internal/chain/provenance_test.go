@@ -35,8 +35,8 @@ func (s *scenario) deliver(unitID string, pit *model.Location, gross string) *mo
 func (s *scenario) buildNetwork() chain.Network {
 	chains := map[string][]*model.Transaction{}
 	for _, transaction := range s.transactions {
-		for _, unitID := range transaction.ListUnitIDs() {
-			chains[unitID] = append(chains[unitID], transaction)
+		for _, key := range transaction.ListUnitKeys() {
+			chains[key.UnitID] = append(chains[key.UnitID], transaction)
 		}
 	}
 	return chain.Network{Chains: chains, Configurations: chain.Configurations{1: s.Configuration}}
