@@ -18,3 +18,4 @@ output-options:
     - origins
     - transactions
     - events
+    - exports

@@ -10,6 +10,7 @@ import (
 	"lodeline/internal/auth"
 	"lodeline/internal/backoffice"
 	"lodeline/internal/events"
+	"lodeline/internal/exporter"
 	"lodeline/internal/httpapi"
 	"lodeline/internal/ingest"
 	"lodeline/internal/photos"
@@ -31,6 +32,7 @@ type services struct {
 	ingest    *ingest.Service
 	anomalies *anomalies.Service
 	events    *events.Hub
+	exporter  *exporter.Service
 }
 
 func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (*services, error) {
@@ -51,6 +53,7 @@ func newServices(settings serveSettings, st *store.Store, logger *slog.Logger) (
 	s.projects = projects.NewService(st, time.Now)
 	s.ingest = ingest.NewService(st, s.projects, time.Now)
 	s.anomalies = anomalies.NewService(st, time.Now)
+	s.exporter = exporter.NewService(st, s.projects, s.photos, time.Now)
 	s.events = events.NewHub(st, logger, changePollInterval)
 	return s, nil
 }
@@ -66,6 +69,7 @@ func (s *services) newRouter() http.Handler {
 		Ingest:    s.ingest,
 		Anomalies: s.anomalies,
 		Events:    s.events,
+		Exporter:  s.exporter,
 		Logger:    s.logger,
 		Now:       time.Now,
 	}))
@@ -79,6 +83,7 @@ func (s *services) newBackOffice() *backoffice.Server {
 		Auth:          s.auth,
 		Users:         users.NewService(s.store, time.Now),
 		Projects:      s.projects,
+		Exporter:      s.exporter,
 		Logger:        s.logger,
 		Now:           time.Now,
 		PublicURL:     s.settings.PublicURL,

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"lodeline/internal/auth"
+	"lodeline/internal/exporter"
 	"lodeline/internal/model"
 	"lodeline/internal/projects"
 	"lodeline/internal/store"
@@ -27,6 +28,7 @@ type Options struct {
 	Auth     *auth.Service
 	Users    *users.Service
 	Projects *projects.Service
+	Exporter *exporter.Service
 	Logger   *slog.Logger
 	Now      func() time.Time
 	// PublicURL is the server's address as users reach it, or "" to take it from each request.

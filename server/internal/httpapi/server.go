@@ -11,6 +11,7 @@ import (
 	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/events"
+	"lodeline/internal/exporter"
 	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 	"lodeline/internal/photos"
@@ -27,6 +28,7 @@ type Options struct {
 	Ingest    *ingest.Service
 	Anomalies *anomalies.Service
 	Events    *events.Hub
+	Exporter  *exporter.Service
 	Logger    *slog.Logger
 	Now       func() time.Time
 }
