@@ -37,15 +37,16 @@ const isHealthy = (url) =>
  * Starts `lodeline serve` and waits until it answers.
  * @param {Record<string, string>} environment
  * @param {number} logDescriptor The file descriptor that receives the server's log.
+ * @param {string} [binaryPath]
  * @returns {Promise<{ url: string, exited: Promise<unknown>, stop: () => Promise<unknown> }>}
  */
-export const startServer = async (environment, logDescriptor) => {
+export const startServer = async (environment, logDescriptor, binaryPath = BINARY_PATH) => {
   const url = `http://${environment.LISTEN_ADDRESS.replace(/^(0\.0\.0\.0)?:/, '127.0.0.1:')}`;
   if (await isHealthy(url)) {
     throw new Error(`A server already answers at ${url}: stop it, or set LISTEN_ADDRESS.`);
   }
 
-  const child = spawn(BINARY_PATH, ['serve'], {
+  const child = spawn(binaryPath, ['serve'], {
     env: { ...process.env, ...environment },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });

@@ -18,9 +18,10 @@ const findFreePort = async () => {
 
 /**
  * Starts the server on a new, migrated database and a free port. `stop` deletes its data.
+ * @param {{ binaryPath?: string }} [options] Another build of the server to run.
  * @returns {Promise<{ url: string, environment: Record<string, string>, stop: () => Promise<void> }>}
  */
-export const startTemporaryServer = async () => {
+export const startTemporaryServer = async ({ binaryPath } = {}) => {
   const directory = await mkdtemp(join(tmpdir(), 'lodeline-'));
   const databaseName = `lodeline_test_${randomBytes(6).toString('hex')}`;
   const environment = {
@@ -34,7 +35,7 @@ export const startTemporaryServer = async () => {
   await createDatabase(environment.DATABASE_DSN);
   await runCommand(environment, ['migrate']);
   const logFile = await open(join(directory, 'server.log'), 'a');
-  const server = await startServer(environment, logFile.fd);
+  const server = await startServer(environment, logFile.fd, binaryPath);
 
   const stop = async () => {
     await server.stop();
