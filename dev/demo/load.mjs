@@ -13,8 +13,13 @@ import { DEMO_PASSWORD, demoUsers } from './users.mjs';
 
 const CLOCK_SKEW_MS = 42 * 60_000;
 
+const firstSoilConfiguration = {
+  ...soilConfiguration,
+  rules: soilConfiguration.rules.filter(({ kind }) => kind !== 'maxGapHours'),
+};
+
 const tenants = [
-  { slug: 'canal', name: 'Canal Remediation', configuration: soilConfiguration },
+  { slug: 'canal', name: 'Canal Remediation', configuration: firstSoilConfiguration },
   { slug: 'boreal', name: 'Boreal Minerals', configuration: oreConfiguration },
 ];
 
@@ -90,5 +95,6 @@ const postLoads = async (serverUrl) => {
  */
 export const loadDemoData = async (environment, serverUrl) => {
   for (const tenant of tenants) await createTenant(environment, tenant);
+  await publishConfiguration(environment, 'canal', soilConfiguration);
   await postLoads(serverUrl);
 };

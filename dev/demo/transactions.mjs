@@ -2,12 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { soilConfiguration, txTypes, unitTypes } from './soilProject.mjs';
 
 const MINUTE_MS = 60_000;
+const VERSION_2_AGE_MS = 27 * 60 * MINUTE_MS;
 const TARE = 13.1;
 
 const PICTURE_NAMES = ['truck-yellow', 'truck-blue', 'truck-red'];
 const PLATES = ['L52 4107', 'L81 9926', 'F37 2254', 'L64 0718', 'F90 3361'];
 
 const roundWeight = (weight) => Number(weight.toFixed(2));
+const roundCoordinate = (degrees) => Number(degrees.toFixed(6));
+
+// Version 2 adds the overdue rule. Under it, loading an old dispatch before its arrival would
+// leave a cleared anomaly on every load of the month.
+const getConfigVersion = (startTime) => (Date.now() - startTime < VERSION_2_AGE_MS ? 2 : 1);
 
 /**
  * Returns gross and tare values that give the net weight.
@@ -49,14 +55,14 @@ export const buildChain = (unitId, startTime, steps) => {
     id: ids[index],
     previousTransactionId: ids[index - 1],
     projectId: soilConfiguration.project.id,
-    configVersion: 1,
+    configVersion: getConfigVersion(startTime),
     locationId: location.id,
     unitId,
     unitTypeId: unitTypes.truckload.id,
     txTypeId: txType.id,
     capturedAt: new Date(startTime + afterMinutes * MINUTE_MS).toISOString(),
-    lat: location.lat + 0.0002 * index,
-    lng: location.lng - 0.0003,
+    lat: roundCoordinate(location.lat + 0.0002 * index),
+    lng: roundCoordinate(location.lng - 0.0003),
     gpsAccuracyM: 6 + index,
     ...properties,
   }));
