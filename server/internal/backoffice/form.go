@@ -146,6 +146,14 @@ func (f *form) readNumber(name string) decimal.Decimal {
 	return *number
 }
 
+func (f *form) readPositiveNumber(name string) decimal.Decimal {
+	number := f.readNumber(name)
+	if !number.IsPositive() {
+		f.addError(name, "Enter a number above 0.")
+	}
+	return number
+}
+
 // readIDs returns the IDs of the checked boxes, without the malformed ones.
 func (f *form) readIDs(name string) []model.ID {
 	var ids []model.ID

@@ -34,3 +34,8 @@ func takePage[T any](p *pager, rows []T) []T {
 	p.NextNumber = p.Number + 1
 	return rows[:rowsPerPage]
 }
+
+// selectPage returns the page from all rows of a list.
+func selectPage[T any](p *pager, rows []T) []T {
+	return takePage(p, rows[min(p.getOffset(), len(rows)):])
+}

@@ -10,6 +10,11 @@ func (s *Server) listProjectRoutes() []route {
 	return []route{
 		{"GET " + homePath + "{$}", forSupervisors, s.showHome},
 		{"GET " + projectListPath, forSupervisors, s.showProjects},
+		{"GET " + newProjectPath, forAdministrators, s.showNewProject},
+		{"POST " + newProjectPath, forAdministrators, s.createProject},
+		{"GET " + projectPattern + settingsPath, forAdministrators, settingsEditor.showForm(s, false)},
+		{"POST " + projectPattern + settingsPath, forAdministrators, settingsEditor.saveForm(s, false)},
+		{"GET " + projectPattern + "/configuration.json", forAdministrators, s.downloadConfiguration},
 		{"GET " + projectPattern + "/audit-log", forAdministrators, s.showAuditLog},
 	}
 }

@@ -38,7 +38,6 @@ func parseTemplates() map[string]*template.Template {
 		"formatDuration": display.FormatDuration,
 		"pathEscape":     url.PathEscape,
 		"join":           strings.Join,
-		"split":          strings.Split,
 	}
 	maps.Copy(functions, fieldFunctions)
 	layout := template.Must(template.New("layout.html").Funcs(functions).

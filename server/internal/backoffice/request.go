@@ -61,7 +61,7 @@ func (s *Server) enterProject(r *request) error {
 	if err != nil {
 		return err
 	}
-	zone, err := time.LoadLocation(configuration.Project.TimeZone)
+	zone, err := model.LoadTimeZone(configuration.Project.TimeZone)
 	if err != nil {
 		return fmt.Errorf("load time zone of project %s: %w", projectID, err)
 	}
@@ -134,4 +134,9 @@ func convertBodyError(err error, maxBytes int64) error {
 
 func newTooLargeError(maxBytes int64) error {
 	return model.NewError(model.ErrTooLarge, "tooLarge", "That is more than the limit of %d MB.", maxBytes>>20)
+}
+
+// isPreview reports whether assets/preview.js sent the form only to show its effect.
+func (r *request) isPreview() bool {
+	return r.PostForm.Has("preview")
 }

@@ -36,6 +36,16 @@ func (s *Server) listRoutes() []route {
 			{"/admin/", forSupervisors, func(http.ResponseWriter, *request) error { return model.ErrNotFound }},
 		},
 		s.listSessionRoutes(),
+		s.listPasswordRoutes(),
 		s.listProjectRoutes(),
+		s.listPublishRoutes(),
+		s.listLocationRoutes(),
+		s.listUnitTypeRoutes(),
+		s.listTxTypeRoutes(),
+		s.listFieldRoutes(),
+		s.listStatusRoutes(),
+		s.listRuleRoutes(),
+		s.listUserRoutes(),
+		s.listDeviceRoutes(),
 	)
 }

@@ -33,7 +33,7 @@ func (s *Server) showSignIn(w http.ResponseWriter, r *request) error {
 
 func (s *Server) signIn(w http.ResponseWriter, r *request) error {
 	f := newForm(r.PostForm)
-	user, err := s.Auth.CheckCredentials(r.Context(), f.getText("username"), f.Values.Get("password"), auth.GetClientAddress(r.Context()))
+	user, err := s.checkCredentials(r, f)
 	if err == nil && !user.Role.CanSupervise() {
 		err = errOperator
 	}
@@ -46,6 +46,11 @@ func (s *Server) signIn(w http.ResponseWriter, r *request) error {
 	}
 	setCookie(w, sessionCookieName, token, auth.BrowserSessionLifetime)
 	return redirect(w, r, getReturnPath(f.getText("next")), "")
+}
+
+// checkCredentials verifies the inputs "username" and "password" under the API's rate limit.
+func (s *Server) checkCredentials(r *request, f *form) (model.User, error) {
+	return s.Auth.CheckCredentials(r.Context(), f.getText("username"), f.Values.Get("password"), auth.GetClientAddress(r.Context()))
 }
 
 func (s *Server) signOut(w http.ResponseWriter, r *request) error {

@@ -21,6 +21,9 @@ const (
 	Removed Action = "Removed"
 )
 
+// LocationNoun is the Noun of a change to a location.
+const LocationNoun = "location"
+
 // Change describes how one element differs between two configurations.
 type Change struct {
 	Action Action

@@ -30,7 +30,7 @@ type section struct {
 
 var sections = []section{
 	{"project settings", listProjectElements},
-	{"location", listLocationElements},
+	{LocationNoun, listLocationElements},
 	{"unit type", listUnitTypeElements},
 	{"transaction type", listTxTypeElements},
 	{"field", listFieldElements},

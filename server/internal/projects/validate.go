@@ -6,8 +6,6 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"time"
-	_ "time/tzdata" // Zone names must resolve on hosts without a zone database.
 	"unicode/utf8"
 
 	"lodeline/internal/model"
@@ -111,7 +109,7 @@ var timeZonePattern = regexp.MustCompile(`^(UTC|[A-Z][A-Za-z]+(/[A-Z][\w+-]*){1,
 
 // IsTimeZone reports whether name is an IANA time zone.
 func IsTimeZone(name string) bool {
-	_, err := time.LoadLocation(name)
+	_, err := model.LoadTimeZone(name)
 	return err == nil && timeZonePattern.MatchString(name)
 }
 

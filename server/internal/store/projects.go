@@ -122,7 +122,7 @@ func insertProject(ctx context.Context, tx *sqlx.Tx, publication Publication) er
 
 func updateProject(ctx context.Context, tx *sqlx.Tx, publication Publication) error {
 	tenantID, project := publication.AuditEntry.TenantID, publication.Project
-	_, err := lockProject(ctx, tx, tenantID, project.ID, project.ConfigVersion-1)
+	previous, err := lockProject(ctx, tx, tenantID, project.ID, project.ConfigVersion-1)
 	if err != nil {
 		return err
 	}
@@ -131,7 +131,14 @@ func updateProject(ctx context.Context, tx *sqlx.Tx, publication Publication) er
 		SET name = ?, material_kind = ?, time_zone = ?, is_active = ?, config_version = ?, updated_at = CURRENT_TIMESTAMP(3)
 		WHERE tenant_id = ? AND id = ?`,
 		project.Name, project.MaterialKind, project.TimeZone, project.Active, project.ConfigVersion, tenantID, project.ID)
-	return err
+	if err != nil || previous.TimeZone == project.TimeZone {
+		return err
+	}
+	zone, err := model.LoadTimeZone(project.TimeZone)
+	if err != nil {
+		return err
+	}
+	return rebuildRollups(ctx, tx, tenantID, project.ID, zone)
 }
 
 // lockProject locks a project's row, and gives model.ErrConflict unless its current version is version.
@@ -144,4 +151,13 @@ func lockProject(ctx context.Context, tx *sqlx.Tx, tenantID, projectID model.ID,
 		return project, model.ErrConflict
 	}
 	return project, err
+}
+
+// HasLocationTransactions reports whether a transaction was ever recorded at a location.
+func (s *Store) HasLocationTransactions(ctx context.Context, tenantID, projectID, locationID model.ID) (bool, error) {
+	var hasTransactions bool
+	err := s.db.GetContext(ctx, &hasTransactions,
+		`SELECT EXISTS (SELECT 1 FROM transaction_rollups WHERE tenant_id = ? AND project_id = ? AND location_id = ?)`,
+		tenantID, projectID, locationID)
+	return hasTransactions, wrapError("look for transactions of location", err)
 }

@@ -183,3 +183,31 @@ ins {
     margin-left: -11px;
   }
 }
+
+#preview[aria-busy='true'] {
+  min-height: 3rem;
+  opacity: 0.6;
+  cursor: progress;
+}
+.loading-note {
+  display: none;
+}
+.form:has(#preview[aria-busy='true']) .loading-note {
+  display: block;
+}
+.qr-code {
+  width: 13rem;
+  border-radius: var(--control-radius);
+  background: var(--code-paper);
+  fill: var(--code-ink);
+  shape-rendering: crispEdges;
+}
+.sentence > :nth-child(even) {
+  font-weight: 700;
+}
+.inline-list li {
+  display: inline;
+}
+.inline-list li + li::before {
+  content: '· ';
+}

@@ -50,6 +50,16 @@
   gap: 20px;
   max-width: 42rem;
 }
+.form.wide {
+  max-width: none;
+}
+.form-actions {
+  padding-top: 20px;
+  border-top: 1px solid var(--divider);
+}
+.form-actions .danger {
+  margin-left: auto;
+}
 .field-row {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 12rem), 1fr));
@@ -152,6 +162,9 @@ textarea.input {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, 13rem), 1fr));
   gap: 8px;
+}
+.two-cards .choice-cards {
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 17rem), 1fr));
 }
 .choice-cards .choice {
   padding: 12px;

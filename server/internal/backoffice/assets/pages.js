@@ -1,5 +1,7 @@
 // Progressive enhancement that every page shares. Each behavior is switched on by an attribute.
 
+const RESUBMISSION_DELAY_MS = 5000;
+
 // Narrow screens hide a table's header row and show each cell's column name beside it.
 const labelTableCells = (table) => {
   const headers = [...table.querySelectorAll('thead th')];
@@ -53,7 +55,31 @@ const warnAboutUnsavedInput = (form) => {
   form.addEventListener('submit', () => window.removeEventListener('beforeunload', preventUnload));
 };
 
-document.querySelectorAll('.table').forEach(labelTableCells);
+// A search input with data-filter-choices hides the choices of its fieldset that do not match.
+const filterChoices = ({ target }) => {
+  if (!target.matches('[data-filter-choices]')) return;
+  const query = target.value.trim().toLowerCase();
+  for (const choice of target.closest('fieldset').querySelectorAll('.choice')) {
+    choice.hidden = !choice.textContent.toLowerCase().includes(query);
+  }
+};
+
+// A second click on a slow connection would add the same thing twice.
+const preventRepeatedSubmission = (event) => {
+  const form = event.target;
+  if (form.method !== 'post') return;
+  if (form.ariaBusy === 'true') event.preventDefault();
+  form.ariaBusy = 'true';
+  // A download or a cancelled request leaves the page open.
+  setTimeout(() => form.removeAttribute('aria-busy'), RESUBMISSION_DELAY_MS);
+};
+
+const labelTables = () => document.querySelectorAll('.table').forEach(labelTableCells);
+
+labelTables();
+document.addEventListener('previewupdate', labelTables);
+document.addEventListener('input', filterChoices);
+document.addEventListener('submit', preventRepeatedSubmission);
 document.querySelectorAll('form[data-warn-unsaved]').forEach(warnAboutUnsavedInput);
 for (const form of document.forms) {
   updateConditionalElements(form);
@@ -61,5 +87,9 @@ for (const form of document.forms) {
 }
 document.addEventListener('click', confirmSubmission);
 document.addEventListener('click', copyInputValue);
+for (const button of document.querySelectorAll('[data-go-back]')) {
+  button.hidden = document.referrer === '';
+  button.addEventListener('click', () => window.history.back());
+}
 document.getElementById('insecure-connection')?.toggleAttribute('hidden', window.isSecureContext);
 document.querySelector('[aria-invalid]')?.focus();

@@ -42,6 +42,8 @@
   --danger: light-dark(#a81e15, #ff9f94);
   --danger-surface: light-dark(#fde6e3, #441d1b);
   --accent: #f2b134;
+  --code-ink: #000000;
+  --code-paper: #ffffff;
   --scrim: #06233a99;
   --shadow: 0 8px 24px #06233a33;
   --control-radius: 8px;

@@ -38,6 +38,12 @@
       </div>
     </form>
   </dialog>
+  <template id="preview-failure">
+    <div class="notice danger" role="alert">
+      {{icon "circle-alert"}}
+      <p>The preview could not be loaded. Check your connection and that you are still signed in. If you changed a file, choose it again.</p>
+    </div>
+  </template>
 {{- else}}
   <main class="guest-page">
     <p class="brand"><img src="{{.Assets.BasePath}}/logo.svg" alt="" width="44" height="44">Lodeline</p>
@@ -60,7 +66,7 @@
   {{- with .Flash}}
   <div class="notice success" role="status">{{icon "circle-check"}}<p>{{.}}</p></div>
   {{- end}}
-  {{- with .Form}}{{template "problems" .Problems}}{{end}}
+  {{- block "form-problems" .}}{{with .Form}}{{template "problems" .Problems}}{{end}}{{end}}
   {{template "content" .}}
 </div>
 {{- end}}

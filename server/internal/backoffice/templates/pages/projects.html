@@ -8,7 +8,7 @@
   <tbody>
   {{- range .Projects}}
     <tr>
-      <th scope="row"><a href="/admin/projects/{{.ID}}">{{.Name}}</a>{{if not .Active}} <span class="badge neutral">Inactive</span>{{end}}</th>
+      <th scope="row"><a href="/admin/projects/{{.ID}}">{{.Name}}</a>{{template "inactive-badge" .Active}}</th>
       <td>{{.MaterialKind}}</td>
       <td>{{.TimeZone}}</td>
       <td>{{.ConfigVersion}}</td>

@@ -41,6 +41,9 @@
 {{define "checkboxes"}}
 <fieldset class="field">
   <legend class="field-label">{{template "field-label" .}}</legend>
+  {{- if gt (len .Options) 12}}
+  <input class="input" type="search" placeholder="Search" aria-label="Search in {{.Label}}" data-filter-choices>
+  {{- end}}
   <div class="choices">{{template "choices" . | type "checkbox"}}</div>
   {{template "field-notes" .}}
 </fieldset>
