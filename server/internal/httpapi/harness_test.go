@@ -13,12 +13,14 @@ import (
 	"lodeline/internal/apitest"
 	"lodeline/internal/auth"
 	"lodeline/internal/events"
+	"lodeline/internal/fixture"
 	"lodeline/internal/httpapi"
 	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 	"lodeline/internal/photos"
 	"lodeline/internal/projects"
 	"lodeline/internal/testdb"
+	"lodeline/internal/users"
 )
 
 func TestMain(m *testing.M) {
@@ -67,6 +69,27 @@ func (h *harness) advanceClock(duration time.Duration) {
 func (h *harness) publish(configuration *model.Configuration) {
 	h.t.Helper()
 	if _, err := h.Projects.Publish(h.t.Context(), h.tenant.ID, configuration, nil); err != nil {
+		h.t.Fatal(err)
+	}
+}
+
+func (h *harness) publishSampleProject() *fixture.Project {
+	h.t.Helper()
+	project := fixture.NewProject()
+	h.publish(project.Configuration)
+	return project
+}
+
+func (h *harness) deactivate(user model.User) {
+	h.t.Helper()
+	if err := users.NewService(h.Store, h.Now).SetActive(h.t.Context(), h.tenant.ID, nil, user.ID, false); err != nil {
+		h.t.Fatal(err)
+	}
+}
+
+func (h *harness) updateProfile(user model.User, profile users.Profile) {
+	h.t.Helper()
+	if _, err := users.NewService(h.Store, h.Now).Update(h.t.Context(), h.tenant.ID, nil, user.ID, profile); err != nil {
 		h.t.Fatal(err)
 	}
 }
