@@ -28,5 +28,6 @@ export default {
   },
   signOutPhrase: 'DELETE %{count}',
   signOutInstruction: 'Type %{phrase} to confirm',
+  signOutConfirm: 'Sign out and erase',
   signOutDiscard: 'Delete and sign out',
 };

@@ -28,5 +28,6 @@ export default {
   },
   signOutPhrase: 'SUPPRIMER %{count}',
   signOutInstruction: 'Tapez %{phrase} pour confirmer',
+  signOutConfirm: 'Effacer et se déconnecter',
   signOutDiscard: 'Supprimer et se déconnecter',
 };

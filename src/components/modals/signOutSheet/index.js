@@ -38,7 +38,7 @@ const SignOutSheet = ({ onClose }) => {
       onClose={onClose}
       footer={
         <Button
-          label={hasUnsent ? t('settings.signOutDiscard') : t('settings.signOut')}
+          label={hasUnsent ? t('settings.signOutDiscard') : t('settings.signOutConfirm')}
           variant={hasUnsent ? 'danger' : 'primary'}
           isDisabled={hasUnsent && normalizePhrase(typedPhrase) !== normalizePhrase(phrase)}
           isLoading={isRunning}
