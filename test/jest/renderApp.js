@@ -32,7 +32,12 @@ export const renderApp = async ({ device = createFakeDevice(), server = createFa
  *   `prepare` runs before the render, with no automatic sync. Without `isOnline`, the device has no
  *   connection and the server is unreachable.
  */
-export const renderSignedInApp = async ({ location = locations.pit, isOnline = true, prepare, ...options } = {}) => {
+export const renderSignedInApp = async ({
+  location = locations.pit,
+  isOnline = true,
+  prepare,
+  ...options
+} = {}) => {
   const phone = await launchSignedInPhone({ ...options, location });
   const { device, server } = phone;
   device.position.set({ lat: location.lat, lng: location.lng });
@@ -74,7 +79,10 @@ export const setConnection = ({ device, server }, isOnline) =>
  */
 export const pressControl = async (role, name) => {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // fireEvent returns the handler's promise, which must not be awaited: a test may be blocking it.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 };
 
 /**

@@ -10,4 +10,5 @@ export const openTab = (page, name) => page.getByRole('tab', { name }).click();
  * @param {import('@playwright/test').Page} page
  * @param {string} unitId
  */
-export const getQueueRow = (page, unitId) => page.getByRole('button', { name: new RegExp(`^${unitId}`) });
+export const getQueueRow = (page, unitId) =>
+  page.getByRole('button', { name: new RegExp(`^${unitId}`) });

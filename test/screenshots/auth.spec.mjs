@@ -92,7 +92,10 @@ test('no project', async ({ openPhone }) => {
 });
 
 test('session expiry', async ({ openPhone }) => {
-  const { page, setControls } = await openPhone({ username: 'm.roy@canal', location: locations.northPit });
+  const { page, setControls } = await openPhone({
+    username: 'm.roy@canal',
+    location: locations.northPit,
+  });
   await openTab(page, 'Settings');
   await setControls({ isOnline: false });
   await advanceClock(page, 12);

@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { selectLocation, selectProject } from '../../../src/redux';
-import { configuration, createFakeApi, locations, otherConfiguration, users } from '../../fakes/api';
+import {
+  configuration,
+  createFakeApi,
+  locations,
+  otherConfiguration,
+  users,
+} from '../../fakes/api';
 import { openTab, pressButton, renderApp, renderSignedInApp, typeText } from '../renderApp';
 import { signInAs } from './signInAs';
 
 const LOCATION_NAME = /^(North pit|East landfill)$/;
 
-const listLocationNames = () => screen.getAllByText(LOCATION_NAME).map(({ props }) => props.children);
+const listLocationNames = () =>
+  screen.getAllByText(LOCATION_NAME).map(({ props }) => props.children);
 
 const createServerWithMemberships = (memberships) => {
   const server = createFakeApi();
@@ -16,7 +23,11 @@ const createServerWithMemberships = (memberships) => {
 
 const createTwoProjectServer = () =>
   createServerWithMemberships(
-    [configuration, otherConfiguration].map(({ project }) => ({ projectId: project.id, hasAllLocations: true, locationIds: [] })),
+    [configuration, otherConfiguration].map(({ project }) => ({
+      projectId: project.id,
+      hasAllLocations: true,
+      locationIds: [],
+    })),
   );
 
 const showLocations = async (prepareDevice, server) => {
@@ -39,11 +50,15 @@ test('with a fix, the nearest location is first and each shows its kind and dist
 
   expect(await screen.findByText('You are here')).toBeOnTheScreen();
   expect(listLocationNames()).toEqual(['North pit', 'East landfill']);
-  expect(screen.getByRole('button', { name: 'East landfill' })).toHaveTextContent('East landfillDisposal site20 km');
+  expect(screen.getByRole('button', { name: 'East landfill' })).toHaveTextContent(
+    'East landfillDisposal site20 km',
+  );
 });
 
 test('without the location permission, the list is alphabetical and links to settings', async () => {
-  const { device } = await showLocations(({ permissions }) => Object.assign(permissions.statuses, { location: 'blocked' }));
+  const { device } = await showLocations(({ permissions }) =>
+    Object.assign(permissions.statuses, { location: 'blocked' }),
+  );
 
   await pressButton('Open settings');
 
@@ -60,7 +75,11 @@ test('the search box filters the locations', async () => {
 });
 
 test('a user sees only the assigned locations', async () => {
-  const membership = { projectId: configuration.project.id, hasAllLocations: false, locationIds: [locations.landfill.id] };
+  const membership = {
+    projectId: configuration.project.id,
+    hasAllLocations: false,
+    locationIds: [locations.landfill.id],
+  };
 
   await showLocations(undefined, createServerWithMemberships([membership]));
 

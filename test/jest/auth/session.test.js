@@ -13,7 +13,10 @@ const returnToForeground = (device, dayCount = 0) =>
   });
 
 const renderExpiredSession = async () => {
-  const app = await renderSignedInApp({ isOnline: false, prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001') });
+  const app = await renderSignedInApp({
+    isOnline: false,
+    prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001'),
+  });
   await returnToForeground(app.device, 14.5);
   await screen.findByText('Sign in again');
   return app;
@@ -44,7 +47,11 @@ test('a changed role changes the tabs at the next refresh', async () => {
 
 test('losing the current location returns to the list of locations', async () => {
   const { device, server } = await renderSignedInApp();
-  const membership = { projectId: configuration.project.id, hasAllLocations: false, locationIds: [locations.landfill.id] };
+  const membership = {
+    projectId: configuration.project.id,
+    hasAllLocations: false,
+    locationIds: [locations.landfill.id],
+  };
   server.updateUser(users.operator, { memberships: [membership] });
 
   await returnToForeground(device);

@@ -12,13 +12,20 @@ const openItem = async (unitId, options) => {
   return app;
 };
 
-const openRejectedItem = () => openItem('TL-10002', { prepare: (phone) => recordRejectedItem(phone, 'TL-10002') });
+const openRejectedItem = () =>
+  openItem('TL-10002', { prepare: (phone) => recordRejectedItem(phone, 'TL-10002') });
 
 const openLoadOut = (members) =>
-  openItem('TL-10001', { isOnline: false, prepare: (phone) => phone.record(txTypes.loadOut, 'TL-10001', members) });
+  openItem('TL-10001', {
+    isOnline: false,
+    prepare: (phone) => phone.record(txTypes.loadOut, 'TL-10001', members),
+  });
 
 test('an item shows its values, net quantity, destination, position and photo', async () => {
-  await openLoadOut({ inputs: { gross: '34.62', tare: '13.1' }, destinationLocationId: locations.landfill.id });
+  await openLoadOut({
+    inputs: { gross: '34.62', tare: '13.1' },
+    destinationLocationId: locations.landfill.id,
+  });
 
   expect(await screen.findByText('34.62 t')).toBeOnTheScreen();
   expect(screen.getByText('21.52 t')).toBeOnTheScreen();
@@ -115,7 +122,10 @@ test('a corrupt item shows as damaged and cannot be edited', async () => {
     prepare: async (phone) => {
       const { id } = await phone.record(txTypes.weigh, 'TL-10001');
       const { rows } = phone.device.storage;
-      rows.set([...rows.keys()].find((key) => key.endsWith(id)), 'AAAA');
+      rows.set(
+        [...rows.keys()].find((key) => key.endsWith(id)),
+        'AAAA',
+      );
       await phone.sync();
     },
   });

@@ -3,7 +3,14 @@ import ListRow from '../../../src/components/lists/listRow';
 import { DAY_MS } from '../../../src/domain';
 import { loadQueueItem, selectQueueRows } from '../../../src/redux';
 import { txTypes } from '../../fakes/api';
-import { openTab, pressButton, pressControl, renderSignedInApp, setConnection, typeText } from '../renderApp';
+import {
+  openTab,
+  pressButton,
+  pressControl,
+  renderSignedInApp,
+  setConnection,
+  typeText,
+} from '../renderApp';
 import { recordEachState, recordRejectedItem } from './records';
 
 const UNIT_ID = /^TL-\d+$/;
@@ -34,8 +41,12 @@ test('acceptance check 4: "Sync now" sends 3 pending items and their photos get 
 
   expect(await screen.findByText('3 records sent')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Sent, 3' })).toBeOnTheScreen();
-  const items = await Promise.all(selectQueueRows(store.getState()).map(({ id }) => store.dispatch(loadQueueItem(id))));
-  expect(items.map(({ photos }) => photos[0].remoteHandle)).toEqual(Array(3).fill(expect.any(String)));
+  const items = await Promise.all(
+    selectQueueRows(store.getState()).map(({ id }) => store.dispatch(loadQueueItem(id))),
+  );
+  expect(items.map(({ photos }) => photos[0].remoteHandle)).toEqual(
+    Array(3).fill(expect.any(String)),
+  );
 });
 
 test('a "Sync now" that cannot reach the server says what is still waiting', async () => {
@@ -95,7 +106,12 @@ test('failed items come first, then the others by day, newest first', async () =
   });
 
   expect(listTexts(/^(TL-\d+|Needs your attention|Today|Yesterday)$/)).toEqual([
-    'Needs your attention', 'TL-10002', 'Today', 'TL-10003', 'Yesterday', 'TL-10001',
+    'Needs your attention',
+    'TL-10002',
+    'Today',
+    'TL-10003',
+    'Yesterday',
+    'TL-10001',
   ]);
 });
 
