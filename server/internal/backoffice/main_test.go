@@ -16,9 +16,12 @@ import (
 
 	"github.com/shopspring/decimal"
 
+	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/backoffice"
+	"lodeline/internal/ingest"
 	"lodeline/internal/model"
+	"lodeline/internal/photos"
 	"lodeline/internal/projects"
 	"lodeline/internal/testdb"
 	"lodeline/internal/users"
@@ -74,6 +77,11 @@ func newSiteWithProject(t *testing.T, tenant model.Tenant, configuration *model.
 		Now:           now,
 		PublicURL:     "https://lodeline.example",
 		IsMailEnabled: true,
+	}
+	s.Ingest, s.Anomalies = ingest.NewService(st, s.Projects, now), anomalies.NewService(st, now)
+	var err error
+	if s.Photos, err = photos.NewService(st, t.TempDir(), make([]byte, 32), now); err != nil {
+		t.Fatal(err)
 	}
 	s.handler = backoffice.New(s.Options)
 	if _, err := s.Projects.Publish(t.Context(), tenant.ID, configuration, nil); err != nil {

@@ -47,5 +47,6 @@ func (s *Server) listRoutes() []route {
 		s.listRuleRoutes(),
 		s.listUserRoutes(),
 		s.listDeviceRoutes(),
+		s.listRecordRoutes(),
 	)
 }

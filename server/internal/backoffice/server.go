@@ -8,9 +8,12 @@ import (
 	"net/http"
 	"time"
 
+	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/exporter"
+	"lodeline/internal/ingest"
 	"lodeline/internal/model"
+	"lodeline/internal/photos"
 	"lodeline/internal/projects"
 	"lodeline/internal/store"
 	"lodeline/internal/users"
@@ -24,13 +27,16 @@ var errCrossOrigin = model.NewError(model.ErrForbidden, "crossOrigin",
 
 // Options holds the dependencies and settings of the back office.
 type Options struct {
-	Store    *store.Store
-	Auth     *auth.Service
-	Users    *users.Service
-	Projects *projects.Service
-	Exporter *exporter.Service
-	Logger   *slog.Logger
-	Now      func() time.Time
+	Store     *store.Store
+	Auth      *auth.Service
+	Users     *users.Service
+	Projects  *projects.Service
+	Photos    *photos.Service
+	Ingest    *ingest.Service
+	Anomalies *anomalies.Service
+	Exporter  *exporter.Service
+	Logger    *slog.Logger
+	Now       func() time.Time
 	// PublicURL is the server's address as users reach it, or "" to take it from each request.
 	PublicURL     string
 	IsMailEnabled bool

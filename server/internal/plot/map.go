@@ -15,6 +15,8 @@ const (
 	mapPadding       = 52
 	markerSpacing    = 24
 	minSiteRadius    = 20
+	labelGap         = 8
+	labelHeight      = 9
 	minSpanM         = 200
 	minScaleBarWidth = 40
 	metersPerDegree  = 111_195
@@ -32,13 +34,16 @@ type Point struct {
 	X, Y float64
 }
 
-// Site is a location with its geofence. NewMap sets Point and Radius.
+// Site is a location with its geofence. NewMap sets Point and the fields after it.
 type Site struct {
 	Name string
 	Position
 	RadiusM float64
 	Point
 	Radius float64
+	// Label is where the name goes, and LabelAnchor its SVG text-anchor.
+	Label       Point
+	LabelAnchor string
 }
 
 // Marker is a numbered capture position. NewMap sets Point.
@@ -86,6 +91,7 @@ func NewMap(sites []Site, markers []Marker) *Map {
 	result.ScaleBarWidth = roundCoordinate(result.ScaleBarM * unitsPerMeter)
 	for _, site := range sites {
 		site.Point, site.Radius = project(site.Position), roundCoordinate(max(site.RadiusM*unitsPerMeter, minSiteRadius))
+		site.Label, site.LabelAnchor = positionLabel(site)
 		result.Sites = append(result.Sites, site)
 	}
 	for _, marker := range markers {
@@ -115,6 +121,23 @@ func fitExtent(points []Point) (center Point, unitsPerMeter float64) {
 		(MapWidth-2*mapPadding)/max(highest.X-lowest.X, minSpanM),
 		(MapHeight-2*mapPadding)/max(highest.Y-lowest.Y, minSpanM),
 	)
+}
+
+// positionLabel puts a name on the outer side of its site, away from the route, and extends it
+// toward the middle of the map so that it is not clipped.
+func positionLabel(site Site) (label Point, anchor string) {
+	label = Point{X: site.X, Y: roundCoordinate(site.Y - site.Radius - labelGap)}
+	if site.Y > MapHeight/2 {
+		label.Y = roundCoordinate(site.Y + site.Radius + labelGap + labelHeight)
+	}
+	switch {
+	case site.X < MapWidth/4:
+		return Point{X: site.X - minSiteRadius, Y: label.Y}, "start"
+	case site.X > MapWidth*3/4:
+		return Point{X: site.X + minSiteRadius, Y: label.Y}, "end"
+	default:
+		return label, "middle"
+	}
 }
 
 // findFreePoint returns the first point of a spiral around start that overlaps no marker.

@@ -1,0 +1,102 @@
+package backoffice
+
+import (
+	"net/http"
+	"slices"
+
+	"lodeline/internal/display"
+	"lodeline/internal/model"
+	"lodeline/internal/plot"
+	"lodeline/internal/rules"
+)
+
+// unitPage is the data of the unit template.
+type unitPage struct {
+	model.Unit
+	// Transactions is one page of the chain, in chain order. The first page holds its end.
+	Transactions     []transactionView
+	TransactionCount int
+	Pager            pager
+	Map              *plot.Map
+	// Provenance is nil unless the unit's material went through a stockpile.
+	Provenance *model.Provenance
+	Origins    []bar
+}
+
+func (s *Server) showUnit(w http.ResponseWriter, r *request) error {
+	unitID, err := rules.NormalizeUnitID(r.PathValue("unitID"))
+	if err != nil {
+		return model.ErrNotFound
+	}
+	chain, err := s.Store.GetChain(r.Context(), r.Scope, unitID, s.Now())
+	if err != nil {
+		return err
+	}
+	data := unitPage{Unit: chain.Unit, TransactionCount: len(chain.Transactions), Pager: newPager(r)}
+	end := len(chain.Transactions) - data.Pager.getOffset()
+	if end <= 0 {
+		return model.ErrNotFound
+	}
+	start := max(end-rowsPerPage, 0)
+	if start > 0 {
+		data.Pager.NextNumber = data.Pager.Number + 1
+	}
+	if data.Transactions, err = s.buildTransactionViews(r, chain.Transactions[start:end], chain.Anomalies); err != nil {
+		return err
+	}
+	for index := range data.Transactions {
+		data.Transactions[index].Number = start + index + 1
+	}
+	data.Map = buildMap(data.Transactions)
+
+	if slices.ContainsFunc(chain.Transactions, isStockpileMovement) {
+		provenance, err := s.Ingest.TraceProvenance(r.Context(), r.Scope.TenantID, chain.Unit.GetKey())
+		if err != nil {
+			return err
+		}
+		data.Provenance, data.Origins = &provenance, buildOriginBars(r.Configuration, provenance)
+	}
+	return s.render(w, r, page{Template: "unit", Data: data})
+}
+
+func isStockpileMovement(transaction model.TransactionDetail) bool {
+	return transaction.StockpileUnitID != nil && !transaction.IsVoided
+}
+
+func buildOriginBars(configuration *model.Configuration, provenance model.Provenance) []bar {
+	bars := make([]bar, len(provenance.Origins))
+	for index, origin := range provenance.Origins {
+		bars[index] = bar{
+			Label: "Unknown", Caption: display.FormatQuantity(origin.Quantity, provenance.QuantityUnit),
+			Text: display.FormatNumber(origin.Percent) + "%", Percent: origin.Percent.InexactFloat64(),
+		}
+		if origin.LocationID != nil {
+			bars[index].Label = display.Labels{configuration}.GetLocationName(*origin.LocationID)
+		}
+	}
+	return bars
+}
+
+// buildMap plots the positions of transactions and their locations. It returns nil without a position.
+func buildMap(transactions []transactionView) *plot.Map {
+	var sites []plot.Site
+	var markers []plot.Marker
+	isPlotted := map[model.ID]bool{}
+	for _, transaction := range transactions {
+		if transaction.Lat == nil || transaction.IsVoided {
+			continue
+		}
+		markers = append(markers, plot.Marker{
+			Number:     transaction.Number,
+			HasAnomaly: transaction.CountUnresolvedAnomalies() > 0,
+			Position:   plot.Position{Lat: *transaction.Lat, Lng: *transaction.Lng},
+		})
+		if location := transaction.Labels.FindLocation(transaction.LocationID); !isPlotted[location.ID] {
+			isPlotted[location.ID] = true
+			sites = append(sites, plot.Site{
+				Name: location.Name, Position: plot.Position{Lat: location.Lat, Lng: location.Lng}, RadiusM: float64(location.RadiusM),
+			})
+		}
+	}
+	return plot.NewMap(sites, markers)
+}
