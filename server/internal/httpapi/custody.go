@@ -31,6 +31,7 @@ func (s *server) PostCorrection(w http.ResponseWriter, r *http.Request, transact
 		s.writeError(w, r, err)
 		return
 	}
-	detail, err := s.Store.GetTransactionDetail(r.Context(), scope, transactionID)
+	// An author may correct a transaction whose chain they can no longer see.
+	detail, err := s.Store.FindTransactionDetail(r.Context(), scope.TenantID, transactionID)
 	s.writeResult(w, r, detail, err)
 }

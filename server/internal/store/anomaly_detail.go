@@ -19,7 +19,7 @@ func (s *Store) GetAnomalyDetail(ctx context.Context, scope model.Scope, anomaly
 	if detail.Anomaly, err = s.GetAnomaly(ctx, scope, anomalyID, now); err != nil {
 		return detail, err
 	}
-	if detail.Transaction, err = s.loadTransactionDetail(ctx, scope.TenantID, detail.Anomaly.TransactionID); err != nil {
+	if detail.Transaction, err = s.FindTransactionDetail(ctx, scope.TenantID, detail.Anomaly.TransactionID); err != nil {
 		return detail, err
 	}
 	if detail.History, err = s.listAnomalyEvents(ctx, scope.TenantID, anomalyID); err != nil {

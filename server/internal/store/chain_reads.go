@@ -52,7 +52,7 @@ func (s *Store) GetChain(ctx context.Context, scope model.Scope, unitID string, 
 
 // GetTransactionDetail returns a transaction of a chain that the scope may see.
 func (s *Store) GetTransactionDetail(ctx context.Context, scope model.Scope, transactionID model.ID) (model.TransactionDetail, error) {
-	detail, err := s.loadTransactionDetail(ctx, scope.TenantID, transactionID)
+	detail, err := s.FindTransactionDetail(ctx, scope.TenantID, transactionID)
 	if err != nil {
 		return model.TransactionDetail{}, err
 	}
@@ -66,7 +66,8 @@ func (s *Store) GetTransactionDetail(ctx context.Context, scope model.Scope, tra
 	return detail, nil
 }
 
-func (s *Store) loadTransactionDetail(ctx context.Context, tenantID, transactionID model.ID) (model.TransactionDetail, error) {
+// FindTransactionDetail returns a transaction without an access check, or model.ErrNotFound.
+func (s *Store) FindTransactionDetail(ctx context.Context, tenantID, transactionID model.ID) (model.TransactionDetail, error) {
 	where := match("tenant_id = ? AND id = ?", tenantID, transactionID)
 	transaction, err := getWhere[*model.Transaction](ctx, s, selectTransactions, where)
 	if err != nil {
