@@ -17,7 +17,7 @@ func parseFlags(flags *flag.FlagSet, args []string, operandCount int, requiredNa
 		return err
 	}
 	if flags.NArg() != operandCount {
-		return fmt.Errorf("expected %d arguments after the flags, got %q", operandCount, flags.Args())
+		return fmt.Errorf("expected %d argument(s) after the flags, got %q", operandCount, flags.Args())
 	}
 	for _, name := range requiredNames {
 		if flags.Lookup(name).Value.String() == "" {

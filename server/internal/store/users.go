@@ -87,13 +87,6 @@ func (s *Store) UpdateUser(ctx context.Context, tenantID, userID model.ID,
 	return user, wrapError("update user", err)
 }
 
-// AddMembership assigns a user to a project that they are not yet a member of.
-func (s *Store) AddMembership(ctx context.Context, tenantID, userID model.ID, membership model.Membership) error {
-	return wrapError("insert membership", s.changeAccess(ctx, tenantID, func(tx *sqlx.Tx) error {
-		return insertMemberships(ctx, tx, tenantID, userID, []model.Membership{membership})
-	}))
-}
-
 // ListUsers returns every user of the tenant, by username.
 func (s *Store) ListUsers(ctx context.Context, tenantID model.ID) ([]model.User, error) {
 	return selectUsers(ctx, s.db, `u.tenant_id = ?`, tenantID)
@@ -150,9 +143,9 @@ func saveUser(ctx context.Context, tx *sqlx.Tx, user model.User) error {
 	return insertMemberships(ctx, tx, user.TenantID, user.ID, user.Memberships)
 }
 
-func insertMemberships(ctx context.Context, execer sqlx.ExecerContext, tenantID, userID model.ID, memberships []model.Membership) error {
+func insertMemberships(ctx context.Context, tx *sqlx.Tx, tenantID, userID model.ID, memberships []model.Membership) error {
 	for _, membership := range memberships {
-		_, err := execer.ExecContext(ctx, `
+		_, err := tx.ExecContext(ctx, `
 			INSERT INTO memberships (tenant_id, user_id, project_id, has_all_locations, location_ids)
 			VALUES (?, ?, ?, ?, ?)`,
 			tenantID, userID, membership.ProjectID, membership.HasAllLocations,
