@@ -19,6 +19,7 @@ import (
 	"lodeline/internal/anomalies"
 	"lodeline/internal/auth"
 	"lodeline/internal/backoffice"
+	"lodeline/internal/exporter"
 	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 	"lodeline/internal/photos"
@@ -83,6 +84,7 @@ func newSiteWithProject(t *testing.T, tenant model.Tenant, configuration *model.
 	if s.Photos, err = photos.NewService(st, t.TempDir(), make([]byte, 32), now); err != nil {
 		t.Fatal(err)
 	}
+	s.Exporter = exporter.NewService(st, s.Projects, s.Photos, now)
 	s.handler = backoffice.New(s.Options)
 	if _, err := s.Projects.Publish(t.Context(), tenant.ID, configuration, nil); err != nil {
 		t.Fatal(err)

@@ -38,6 +38,7 @@ func (s *Server) listRoutes() []route {
 		s.listSessionRoutes(),
 		s.listPasswordRoutes(),
 		s.listProjectRoutes(),
+		s.listDocumentRoutes(),
 		s.listPublishRoutes(),
 		s.listLocationRoutes(),
 		s.listUnitTypeRoutes(),
