@@ -90,7 +90,7 @@ func appendRegisterCells(row []cell, source *catalog, transaction *model.Transac
 		batchID = transaction.BatchID.String()
 	}
 	// A voided row has no quantity, so that a sum of the column leaves it out.
-	var quantity cell = ""
+	quantity := cell("")
 	if transaction.Quantity != nil && !transaction.IsVoided {
 		quantity, quantityUnit = newDecimalCell(transaction.Quantity), string(transaction.QuantityUnit)
 	}

@@ -13,6 +13,7 @@ import (
 	"lodeline/internal/apitest"
 	"lodeline/internal/auth"
 	"lodeline/internal/events"
+	"lodeline/internal/exporter"
 	"lodeline/internal/fixture"
 	"lodeline/internal/httpapi"
 	"lodeline/internal/ingest"
@@ -54,6 +55,7 @@ func newHarness(t *testing.T) *harness {
 	if h.Photos, err = photos.NewService(h.Store, h.photoDirectory, bytes.Repeat([]byte{2}, 32), h.Now); err != nil {
 		t.Fatal(err)
 	}
+	h.Exporter = exporter.NewService(h.Store, h.Projects, h.Photos, h.Now)
 	server := httptest.NewServer(httpapi.New(h.Options))
 	t.Cleanup(server.Close)
 	h.url = server.URL
