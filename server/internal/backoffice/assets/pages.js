@@ -51,7 +51,10 @@ const copyInputValue = async (event) => {
 // data-warn-unsaved on a form asks before navigation discards what was typed into it.
 const warnAboutUnsavedInput = (form) => {
   const preventUnload = (event) => event.preventDefault();
-  form.addEventListener('input', () => window.addEventListener('beforeunload', preventUnload));
+  form.addEventListener('input', ({ target }) => {
+    if (!target.closest('[data-preview-only]'))
+      window.addEventListener('beforeunload', preventUnload);
+  });
   form.addEventListener('submit', () => window.removeEventListener('beforeunload', preventUnload));
 };
 
