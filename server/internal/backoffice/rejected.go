@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"cmp"
 	"encoding/json"
+	"errors"
 	"net/http"
 	"strings"
 
@@ -47,6 +48,9 @@ func (s *Server) resubmitRejectedTransaction(w http.ResponseWriter, r *request) 
 		return err
 	}
 	if err := s.Ingest.Resubmit(r.Context(), r.Scope, rejection.ID); err != nil {
+		if errors.Is(err, model.ErrInvalid) {
+			err = model.NewInvalidError("rejectedAgain", "Rejected again: %v", err)
+		}
 		return s.renderFormError(w, r, s.buildRejectionPage(r, rejection), err)
 	}
 	if err := s.recordAudit(r, "Resubmitted "+describeRejection(rejection)); err != nil {

@@ -13,6 +13,8 @@ import (
 // unitPage is the data of the unit template.
 type unitPage struct {
 	model.Unit
+	// Labels also covers the version of the latest transaction on the page.
+	Labels display.Labels
 	// Transactions is one page of the chain, in chain order. The first page holds its end.
 	Transactions     []transactionView
 	TransactionCount int
@@ -47,7 +49,7 @@ func (s *Server) showUnit(w http.ResponseWriter, r *request) error {
 	for index := range data.Transactions {
 		data.Transactions[index].Number = start + index + 1
 	}
-	data.Map = buildMap(data.Transactions)
+	data.Labels, data.Map = data.Transactions[len(data.Transactions)-1].Labels, buildMap(data.Transactions)
 
 	if slices.ContainsFunc(chain.Transactions, isStockpileMovement) {
 		provenance, err := s.Ingest.TraceProvenance(r.Context(), r.Scope.TenantID, chain.Unit.GetKey())

@@ -1,6 +1,6 @@
 {{define "title"}}{{.Data.ID}}{{end}}
 {{define "back"}}<a class="back-link" href="{{.ProjectPath}}/transactions">{{icon "chevron-left"}}Transactions</a>{{end}}
-{{define "subtitle"}}{{.GetLabels.GetUnitTypeName .Data.UnitTypeID}} · Times are in {{.Configuration.Project.TimeZone}}.{{end}}
+{{define "subtitle"}}{{.Data.Labels.GetUnitTypeName .Data.UnitTypeID}} · Times are in {{.Configuration.Project.TimeZone}}.{{end}}
 {{define "actions"}}<a class="button" href="{{.GetUnitPath .Data.ID}}/custody.pdf">{{icon "download"}}Chain of custody (PDF)</a>{{end}}
 
 {{define "content"}}
@@ -37,10 +37,10 @@
       <h2>Now</h2>
       {{- with .Data}}
       <dl class="details">
-        <dt>Status</dt><dd><span class="badge">{{$.GetLabels.GetStatusLabel .Status}}</span></dd>
-        {{with .LastLocationID}}<dt>Last seen at</dt><dd>{{$.GetLabels.GetLocationName .}}</dd>{{end}}
+        <dt>Status</dt><dd><span class="badge">{{$.Data.Labels.GetStatusLabel .Status}}</span></dd>
+        {{with .LastLocationID}}<dt>Last seen at</dt><dd>{{$.Data.Labels.GetLocationName .}}</dd>{{end}}
         {{with .LastTxAt}}<dt>Last seen on</dt><dd>{{$.FormatTime .}}</dd>{{end}}
-        {{with .DestinationLocationID}}<dt>On its way to</dt><dd>{{$.GetLabels.GetLocationName .}}</dd>{{end}}
+        {{with .DestinationLocationID}}<dt>On its way to</dt><dd>{{$.Data.Labels.GetLocationName .}}</dd>{{end}}
         {{with .Provenance}}{{if .Balance}}<dt>Balance</dt><dd><strong>{{formatQuantity .Balance .QuantityUnit}}</strong></dd>{{end}}{{end}}
       </dl>
       {{- end}}
@@ -57,7 +57,7 @@
         <li>
           <a class="unit-id" href="{{$.GetUnitPath .UnitID}}">{{.UnitID}}</a>
           <strong>{{formatQuantity .Quantity $.Data.Provenance.QuantityUnit}}</strong>
-          <span class="caption">{{$.GetLabels.GetStatusLabel .Status}} · {{$.GetLabels.GetLocationName .LocationID}}</span>
+          <span class="caption">{{$.Data.Labels.GetStatusLabel .Status}} · {{$.Data.Labels.GetLocationName .LocationID}}</span>
         </li>
         {{- end}}
       </ul>
