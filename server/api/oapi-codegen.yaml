@@ -7,15 +7,3 @@ compatibility:
   always-prefix-enum-values: true
 output-options:
   name-normalizer: ToCamelCaseWithInitialisms
-  include-tags:
-    - health
-    - accounts
-    - photos
-    - units
-    - anomalies
-    - dashboard
-    - corrections
-    - origins
-    - transactions
-    - events
-    - exports
