@@ -7,6 +7,7 @@ import (
 	"flag"
 	"fmt"
 	"io"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
@@ -51,6 +52,8 @@ var commands = map[string]func(context.Context, invocation) error{
 }
 
 func main() {
+	// This also formats what the database driver writes through package log.
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stderr, nil)))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// The first signal starts a graceful shutdown; the second ends the process.
 	context.AfterFunc(ctx, stop)

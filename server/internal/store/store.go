@@ -6,6 +6,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"log"
 	"time"
 
 	"github.com/go-sql-driver/mysql"
@@ -82,6 +83,7 @@ func parseDSN(dsn string) (*mysql.Config, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DSN: %w", err)
 	}
+	config.Logger = log.Default()
 	config.ParseTime = true
 	config.Loc = time.UTC
 	config.InterpolateParams = true
