@@ -29,9 +29,7 @@
     </div>
     <div class="actions">{{template "spreadsheet-buttons"}}</div>
   </form>
-</div>
 
-<div class="columns">
   <form class="card form" action="{{.ProjectPath}}/exports/labels" aria-labelledby="labels-title">
     <div>
       <h2 id="labels-title">QR labels</h2>
