@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strconv"
 
+	"lodeline/internal/display"
 	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 )
@@ -24,7 +25,7 @@ func (s *Server) showCorrection(w http.ResponseWriter, r *request) error {
 	f := newForm(nil)
 	// The ID makes a repeated submission idempotent.
 	f.setValue("id", model.NewID())
-	f.setValueInputs(transaction.fields, transaction.Values)
+	f.setValueInputs(transaction.txType.Fields, transaction.Values)
 	return s.render(w, r, buildCorrectionPage(transaction, f))
 }
 
@@ -43,7 +44,7 @@ func (s *Server) submitCorrection(w http.ResponseWriter, r *request) error {
 		Reason: f.readText("reason", model.MaxTextLength),
 	}
 	if correction.Kind == model.CorrectionAmend {
-		correction.Values = f.readValueInputs(transaction.fields)
+		correction.Values = f.readValueInputs(transaction.txType.Fields)
 	}
 	p := buildCorrectionPage(transaction, f)
 	if isStaleAmendment(transaction, correction, f) {
@@ -74,7 +75,7 @@ func isStaleAmendment(transaction transactionView, correction model.Correction, 
 func buildCorrectionPage(transaction transactionView, f *form) page {
 	return page{Template: "correction", Form: f, Data: map[string]any{
 		"Transaction": transaction,
-		"Inputs":      f.listValueInputs(transaction.fields),
+		"Inputs":      f.listValueInputs(transaction.txType, "In "+display.FormatQuantityUnit(transaction.QuantityUnit)),
 	}}
 }
 

@@ -4,14 +4,12 @@ import (
 	"errors"
 	"net/http"
 	"slices"
-	"time"
+	"strings"
 
+	"lodeline/internal/display"
 	"lodeline/internal/model"
 	"lodeline/internal/rules"
 )
-
-// localTimeLayout is the format of a datetime-local input.
-const localTimeLayout = "2006-01-02T15:04"
 
 var errLateEntriesDisabled = model.NewError(model.ErrForbidden, "correctionsDisabled",
 	"This project allows no corrections or late entries. An administrator can allow them in the project settings.")
@@ -71,7 +69,8 @@ func buildLateEntryPage(r *request, f *form) lateEntryPage {
 		}
 		data.TxTypes = append(data.TxTypes, txType)
 		if txType.ID.String() == r.URL.Query().Get("type") {
-			data.TxType, data.Locations, data.Inputs = &txType, listLocationChoices("Choose…", locations), f.listValueInputs(txType.Fields)
+			data.TxType, data.Locations = &txType, listLocationChoices("Choose…", locations)
+			data.Inputs = f.listValueInputs(&txType, describeQuantityUnits(r.Configuration.UnitTypes))
 		}
 	}
 	if data.TxType != nil && data.TxType.DestinationMode != "" {
@@ -81,6 +80,19 @@ func buildLateEntryPage(r *request, f *form) lateEntryPage {
 		data.UnitTypes = listMatchingUnitTypes(r.Configuration, f.getText("unit"))
 	}
 	return data
+}
+
+// describeQuantityUnits returns "In t", or "Truckload in t, Bin in kg" if unitTypes differ.
+func describeQuantityUnits(unitTypes []model.UnitType) string {
+	var descriptions, symbols []string
+	for _, unitType := range unitTypes {
+		symbol := display.FormatQuantityUnit(unitType.QuantityUnit)
+		descriptions, symbols = append(descriptions, unitType.Name+" in "+symbol), append(symbols, symbol)
+	}
+	if len(slices.Compact(symbols)) == 1 {
+		return "In " + symbols[0]
+	}
+	return strings.Join(descriptions, ", ")
 }
 
 func readLateEntry(r *request, f *form, choices lateEntryPage) model.Capture {
@@ -127,28 +139,4 @@ func listMatchingUnitTypes(configuration *model.Configuration, unitID string) []
 		}
 	}
 	return options
-}
-
-func (f *form) readChosenID(name string, options []option) model.ID {
-	// readOption has recorded the error of any value that does not parse.
-	id, _ := model.ParseID(f.readOption(name, options))
-	return id
-}
-
-func (f *form) readUnitID(name string) string {
-	unitID, err := rules.NormalizeUnitID(f.readText(name, model.MaxUnitIDLength))
-	if err != nil {
-		f.addError(name, "%v", err)
-	}
-	return unitID
-}
-
-func (f *form) readLocalTime(name string, zone *time.Location) time.Time {
-	instant, err := time.ParseInLocation(localTimeLayout, f.getText(name), zone)
-	if err != nil {
-		f.addError(name, "Enter the date and the time.")
-	} else if instant.Format(localTimeLayout) != f.getText(name) {
-		f.addError(name, "The clocks skipped that time when they were put forward.")
-	}
-	return instant
 }

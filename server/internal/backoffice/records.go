@@ -36,6 +36,11 @@ func (v view) GetLabels() display.Labels {
 	return display.Labels{v.Configuration}
 }
 
+// UsesDestinations reports whether a dispatch of the project can name its destination.
+func (v view) UsesDestinations() bool {
+	return slices.ContainsFunc(v.Configuration.TxTypes, func(txType model.TxType) bool { return txType.DestinationMode != "" })
+}
+
 // GetUnitPath returns the path of a unit's page.
 func (v view) GetUnitPath(unitID string) string {
 	return v.ProjectPath + formatUnitPathSuffix(unitID)
@@ -74,14 +79,6 @@ func listLocationChoices(blankLabel string, locations []model.Location) []option
 		options = append(options, option{Value: location.ID.String(), Label: location.Name})
 	}
 	return options
-}
-
-// getOptionalID returns nil for a blank or malformed ID.
-func (f *form) getOptionalID(name string) *model.ID {
-	if ids := f.readIDs(name); len(ids) > 0 {
-		return &ids[0]
-	}
-	return nil
 }
 
 func (s *Server) servePhoto(w http.ResponseWriter, r *request) error {

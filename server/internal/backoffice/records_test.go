@@ -107,6 +107,16 @@ func TestRecordPagesShowASupervisorNothingOfAnotherLocation(t *testing.T) {
 	supervisor.get(s.projectPath + "/units/TL-1").expectStatus(http.StatusNotFound)
 }
 
+func TestProjectWithoutDestinationsLinksToNoInTransitPage(t *testing.T) {
+	s := newRecordSite(t, func(project *fixture.Project) {
+		project.LoadOut.DestinationMode = ""
+		project.Configuration.Rules = nil
+	})
+	s.record(s.Weigh, "TL-1", 0)
+
+	s.openPage("").expectNoText("In transit")
+}
+
 func TestOverviewChartsALongRangeByMonth(t *testing.T) {
 	s := newRecordSite(t)
 	s.record(s.Weigh, "TL-1", -24)

@@ -3,7 +3,6 @@ package backoffice
 import (
 	"net/http"
 	"net/url"
-	"time"
 
 	"lodeline/internal/model"
 )
@@ -58,20 +57,6 @@ func readTransactionFilter(r *request, f *form) model.TransactionFilter {
 		f.addError("to", "The last date is before the first date.")
 	}
 	return filter
-}
-
-// readDayBounds returns the start and end of an optional date in zone, or zero times if it is blank.
-func (f *form) readDayBounds(name string, zone *time.Location) (start, end time.Time) {
-	date := f.getText(name)
-	if date == "" {
-		return start, end
-	}
-	day, err := model.ParseDateRange(date, date)
-	if err != nil {
-		f.addError(name, "Enter a date such as 2027-01-31.")
-		return start, end
-	}
-	return day.GetBounds(zone)
 }
 
 // listRegisterDownloads returns a link per export format, each with the register's filter.

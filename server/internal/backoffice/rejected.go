@@ -93,7 +93,7 @@ func (s *Server) buildRejectionPage(r *request, rejection model.RejectionDetail)
 		if captured, err := s.getVersion(r, capture.ConfigVersion); err == nil && captured.FindTxType(capture.TxTypeID) != nil {
 			txType := captured.FindTxType(capture.TxTypeID)
 			data["Capture"], data["TxType"] = capture, txType
-			data["Location"], data["Values"] = captured.FindLocation(capture.LocationID), listFieldValues(txType.Fields, capture.Values)
+			data["Location"], data["Values"] = captured.FindLocation(capture.LocationID), listFieldValues(txType, capture.Values, "")
 		}
 	}
 	return page{Template: "rejected_transaction", Form: newForm(nil), Data: data}

@@ -19,7 +19,7 @@ type transactionView struct {
 	// Number is the 1-based position in a chain, or 0 outside one.
 	Number     int
 	CanCorrect bool
-	fields     []model.Field
+	txType     *model.TxType
 }
 
 // transactionInPage is the argument of the parts that show a transaction, which need the page too.
@@ -74,7 +74,7 @@ func (s *Server) buildTransactionView(r *request, transaction model.TransactionD
 		Labels:            display.Labels{r.Configuration, captured},
 		CanCorrect:        ingest.CheckCorrectionAccess(r.Scope, r.Configuration.Project, &transaction.Transaction, s.Now()) == nil,
 		// Ingest accepts a transaction only if its version has its type.
-		fields: captured.FindTxType(transaction.TxTypeID).Fields,
+		txType: captured.FindTxType(transaction.TxTypeID),
 	}
 	for _, anomaly := range anomalies {
 		view.Anomalies = append(view.Anomalies, newAnomalyView(view.Labels, anomaly))
@@ -104,13 +104,13 @@ func (v transactionView) CountUnresolvedAnomalies() (count int) {
 
 // ListValues returns the filled-in fields, in the order of the form.
 func (v transactionView) ListValues() []fieldValue {
-	return listFieldValues(v.fields, v.Values)
+	return listFieldValues(v.txType, v.Values, v.QuantityUnit)
 }
 
 // SummarizeValues joins the text and list values, which are those that the register searches.
 func (v transactionView) SummarizeValues() string {
 	var texts []string
-	for _, field := range v.fields {
+	for _, field := range v.txType.Fields {
 		if text, ok := v.Values[field.Key].(string); ok {
 			texts = append(texts, text)
 		}
@@ -125,22 +125,32 @@ func (v transactionView) ListCorrections() []correctionView {
 	for index, correction := range v.Corrections {
 		views[index].CorrectionDetail = correction
 		if correction.Kind == model.CorrectionAmend {
-			views[index].Changes = listValueChanges(v.fields, previous, correction.Values)
+			views[index].Changes = listValueChanges(v.txType.Fields, previous, correction.Values)
 			previous = correction.Values
 		}
 	}
 	return views
 }
 
-func listFieldValues(fields []model.Field, values model.Values) []fieldValue {
+// listFieldValues adds unit, unless it is empty, to the values that make up the quantity.
+func listFieldValues(txType *model.TxType, values model.Values, unit model.QuantityUnit) []fieldValue {
 	var filled []fieldValue
-	for _, field := range fields {
-		if text := display.FormatValue(values, field.Key); text != "" {
-			signature, _ := values.GetSignature(field.Key)
-			filled = append(filled, fieldValue{Label: field.Label, Text: text, SignaturePath: formatSignaturePath(signature)})
+	for _, field := range txType.Fields {
+		text := display.FormatValue(values, field.Key)
+		if text == "" {
+			continue
 		}
+		if unit != "" && isQuantityField(txType, field.Key) {
+			text += " " + display.FormatQuantityUnit(unit)
+		}
+		signature, _ := values.GetSignature(field.Key)
+		filled = append(filled, fieldValue{Label: field.Label, Text: text, SignaturePath: formatSignaturePath(signature)})
 	}
 	return filled
+}
+
+func isQuantityField(txType *model.TxType, key string) bool {
+	return key == txType.QuantityField || slices.Contains(txType.DeductionFields, key)
 }
 
 func listValueChanges(fields []model.Field, before, after model.Values) []valueChange {

@@ -10,6 +10,9 @@ import (
 	"lodeline/internal/rules"
 )
 
+// maxMarkerCount keeps the map of a reusable bin legible.
+const maxMarkerCount = 12
+
 // unitPage is the data of the unit template.
 type unitPage struct {
 	model.Unit
@@ -79,15 +82,15 @@ func buildOriginBars(configuration *model.Configuration, provenance model.Proven
 	return bars
 }
 
-// buildMap plots the positions of transactions and their locations. It returns nil without a position.
+// buildMap plots the latest positions of transactions and their locations. It returns nil without a position.
 func buildMap(transactions []transactionView) *plot.Map {
+	transactions = slices.DeleteFunc(slices.Clone(transactions), func(transaction transactionView) bool {
+		return transaction.Lat == nil || transaction.IsVoided
+	})
 	var sites []plot.Site
 	var markers []plot.Marker
 	isPlotted := map[model.ID]bool{}
-	for _, transaction := range transactions {
-		if transaction.Lat == nil || transaction.IsVoided {
-			continue
-		}
+	for _, transaction := range transactions[max(len(transactions)-maxMarkerCount, 0):] {
 		markers = append(markers, plot.Marker{
 			Number:     transaction.Number,
 			HasAnomaly: transaction.CountUnresolvedAnomalies() > 0,

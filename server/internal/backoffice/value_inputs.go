@@ -16,10 +16,11 @@ func getValueInputName(definition model.Field) string {
 	return "values." + definition.Key
 }
 
-// listValueInputs returns an input for each of the fields but signatures, which only a device can draw.
-func (f *form) listValueInputs(definitions []model.Field) []field {
+// listValueInputs returns an input for each field but signatures, which only a device can draw.
+// The fields that make up the quantity show quantityHint.
+func (f *form) listValueInputs(txType *model.TxType, quantityHint string) []field {
 	var inputs []field
-	for _, definition := range definitions {
+	for _, definition := range txType.Fields {
 		input := f.Field(getValueInputName(definition), definition.Label)
 		input.IsOptional = !definition.Required
 		switch definition.Kind {
@@ -27,6 +28,9 @@ func (f *form) listValueInputs(definitions []model.Field) []field {
 			continue
 		case model.FieldNumber:
 			input.InputMode = "decimal"
+			if isQuantityField(txType, definition.Key) {
+				input.Hint = quantityHint
+			}
 		case model.FieldBool:
 			input.Options = yesNoOptions
 		case model.FieldList:

@@ -82,6 +82,10 @@
   stroke-width: 2;
   stroke-linejoin: round;
 }
+.map .offset {
+  stroke: var(--warning);
+  stroke-dasharray: 5 4;
+}
 .map .scale-bar {
   fill: none;
   stroke: var(--text);

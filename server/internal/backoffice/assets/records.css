@@ -83,6 +83,17 @@
 .link-list .caption {
   grid-column: 1 / -1;
 }
+.scrolling-list {
+  max-height: 28rem;
+  overflow-y: auto;
+}
+.table tbody a.unit-id:not(.button),
+.link-list li > a.unit-id {
+  font-weight: 500;
+}
+.badge:has(.icon) {
+  vertical-align: middle;
+}
 :is(h2, .caption) .unit-id {
   font-size: inherit;
 }
@@ -139,7 +150,7 @@
 }
 .field-values {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(7rem, 1fr));
   gap: 8px 16px;
 }
 .field-values dt {
@@ -237,6 +248,10 @@
 @media (max-width: 48rem) {
   .anomaly-selection .choice {
     padding: 0;
+  }
+  .register-filters > .field:first-child {
+    flex-basis: 100%;
+    max-width: none;
   }
 }
 @media (min-width: 70rem) {

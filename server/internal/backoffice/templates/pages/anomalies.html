@@ -1,6 +1,6 @@
 {{define "title"}}{{if .Data.Filter.IsGrouped}}Anomalies{{else}}Similar anomalies{{end}}{{end}}
 {{define "back"}}{{if not .Data.Filter.IsGrouped}}<a class="back-link" href="{{.GetGroupPath ""}}">{{icon "chevron-left"}}Anomalies</a>{{end}}{{end}}
-{{define "subtitle"}}Those of one kind, phone and day {{if .Data.Filter.IsGrouped}}share a row, and one comment settles them all{{else}}are listed here one by one{{end}}.{{end}}
+{{define "subtitle"}}Anomalies of one kind, phone and day {{if .Data.Filter.IsGrouped}}share a row, and one comment settles them all{{else}}are listed here one by one{{end}}.{{end}}
 
 {{define "content"}}
 {{- with .Data}}

@@ -11,8 +11,10 @@
   <input type="hidden" name="id" value="{{.Form.Values.Get "id"}}">
   <div class="field-row">
     {{template "input" .Form.Field "unit" "Unit ID"}}
-    {{template "select" .Form.Field "location" "Location" | options .Data.Locations}}
     {{template "input" .Form.Field "time" "When it happened" | type "datetime-local" | hint .Configuration.Project.TimeZone}}
+  </div>
+  <div class="field-row">
+    {{template "select" .Form.Field "location" "Location" | options .Data.Locations}}
     {{if .Data.TxType.Kind.UsesStockpile}}{{template "input" .Form.Field "stockpile" "Stockpile ID"}}{{end}}
     {{- with .Data.Destinations}}{{$field := $.Form.Field "destination" "Destination" | options .}}
     {{if eq $.Data.TxType.DestinationMode "required"}}{{template "select" $field}}{{else}}{{template "select" optional $field}}{{end}}

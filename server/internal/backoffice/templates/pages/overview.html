@@ -13,8 +13,10 @@
 
 {{define "present"}}
 <div class="figures">
+  {{- if .UsesDestinations}}
   <a class="card figure" href="{{.ProjectPath}}/in-transit">{{icon "truck"}}<strong>{{formatCount .Data.InTransitCount}}</strong> In transit</a>
-  <a class="card figure{{if .Data.OpenAnomalyCount}} warning{{end}}" href="{{.ProjectPath}}/anomalies">{{icon "triangle-alert"}}<strong>{{formatCount .Data.OpenAnomalyCount}}</strong> Open anomalies</a>
+  {{- end}}
+  <a class="card figure{{if .Data.OpenAnomalyCount}} warning{{end}}" href="{{.ProjectPath}}/anomalies">{{icon "triangle-alert"}}<strong>{{formatCount .Data.OpenAnomalyCount}}</strong> Open {{if eq .Data.OpenAnomalyCount 1}}anomaly{{else}}anomalies{{end}}</a>
   {{- if .IsAdmin}}
   <a class="card figure{{if .Data.RejectedCount}} warning{{end}}" href="{{.ProjectPath}}/rejected">{{icon "file-x"}}<strong>{{formatCount .Data.RejectedCount}}</strong> Rejected, to review</a>
   {{- end}}
@@ -48,6 +50,10 @@
       </div>
       {{range .QuantitiesByUnit}}{{template "bars" .}}{{else}}<p class="muted">No quantity was recorded on these dates.</p>{{end}}
     </section>
+    <section class="card">
+      <h2>Units by status</h2>
+      {{with .UnitsByStatus}}{{template "bars" .}}{{else}}<p class="muted">No unit was last seen on these dates.</p>{{end}}
+    </section>
   </div>
   <div class="cards">
     {{- with .LatestAnomalies}}
@@ -64,10 +70,6 @@
       </ul>
     </section>
     {{- end}}
-    <section class="card">
-      <h2>Units by status</h2>
-      {{with .UnitsByStatus}}{{template "bars" .}}{{else}}<p class="muted">No unit was last seen on these dates.</p>{{end}}
-    </section>
     <section class="card anomaly-bars">
       <h2>Anomalies by rule</h2>
       {{with .AnomaliesByRule}}{{template "bars" .}}{{else}}<p class="muted">No anomaly on these dates.</p>{{end}}

@@ -8,7 +8,7 @@
 {{end}}
 
 {{define "content"}}
-<form class="filters" role="search">
+<form class="filters register-filters" role="search">
   {{template "input" .Form.Field "query" "ID, plate or other value" | type "search"}}
   {{template "select" .Form.Field "location" "Location" | options .Data.Locations}}
   {{template "select" .Form.Field "type" "Type" | options .Data.TxTypes}}

@@ -37,7 +37,7 @@
       <h2>Now</h2>
       {{- with .Data}}
       <dl class="details">
-        <dt>Status</dt><dd><span class="badge">{{$.Data.Labels.GetStatusLabel .Status}}</span></dd>
+        {{if not (and .Balance (eq .Status "new"))}}<dt>Status</dt><dd><span class="badge">{{$.Data.Labels.GetStatusLabel .Status}}</span></dd>{{end}}
         {{with .LastLocationID}}<dt>Last seen at</dt><dd>{{$.Data.Labels.GetLocationName .}}</dd>{{end}}
         {{with .LastTxAt}}<dt>Last seen on</dt><dd>{{$.FormatTime .}}</dd>{{end}}
         {{with .DestinationLocationID}}<dt>On its way to</dt><dd>{{$.Data.Labels.GetLocationName .}}</dd>{{end}}
@@ -45,14 +45,14 @@
       </dl>
       {{- end}}
     </section>
-    {{template "map" .}}
+    {{if not .Data.Balance}}{{template "map" .}}{{end}}
     {{- with .Data.Origins}}
     <section class="card"><h2>Where the material came from</h2>{{template "bars" .}}</section>
     {{- end}}
     {{- with .Data.Provenance}}{{with .Destinations}}
     <section class="card">
       <h2>Where the material went</h2>
-      <ul class="plain-list link-list">
+      <ul class="plain-list link-list scrolling-list">
         {{- range .}}
         <li>
           <a class="unit-id" href="{{$.GetUnitPath .UnitID}}">{{.UnitID}}</a>

@@ -14,6 +14,7 @@
   <div>
     {{with .Title}}<h2>{{.}}</h2>{{end}}
     {{- range .Entries}}
+    {{- if and (eq .PathSuffix "/in-transit") (not $.UsesDestinations)}}{{continue}}{{end}}
     <a class="navigation-link" href="{{$.ProjectPath}}{{.PathSuffix}}"{{if $.IsWithin .PathSuffix}} aria-current="page"{{end}}>{{icon .Icon}}{{.Label}}</a>
     {{- end}}
   </div>

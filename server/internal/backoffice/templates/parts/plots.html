@@ -31,15 +31,18 @@
 </details>
 {{end}}
 
-{{/* Takes the view, whose Data has a Map. The view box is plot.MapWidth by plot.MapHeight. */}}
+{{/* Takes the view, whose Data has a Map. The view box is plot.MapWidth by plot.MapHeight, plus a legend. */}}
 {{define "map"}}
 {{- with .Data.Map}}
-<svg class="map" viewBox="0 0 420 300" role="img"
+<svg class="map" viewBox="0 0 420 328" role="img"
   aria-label="Map of {{pluralize (len .Markers) "recorded position" "recorded positions"}} and of {{range $index, $site := .Sites}}{{if $index}}, {{end}}{{.Name}}{{end}}">
   <pattern id="map-grid" width="42" height="42" patternUnits="userSpaceOnUse"><path class="grid" d="M42 0H0V42"/></pattern>
   <rect width="420" height="300" fill="url(#map-grid)"/>
   {{- range .Sites}}
   <circle class="site" cx="{{.X}}" cy="{{.Y}}" r="{{.Radius}}"/>
+  {{- end}}
+  {{- if eq (len .Markers) 1}}{{$site := index .Sites 0}}{{$marker := index .Markers 0}}
+  <path class="route offset" d="M{{$site.X}} {{$site.Y}}L{{$marker.X}} {{$marker.Y}}"/>
   {{- end}}
   <polyline class="route" points="{{range .Markers}}{{.X}},{{.Y}} {{end}}"/>
   {{- range .Sites}}
@@ -48,10 +51,11 @@
   {{- range .Markers}}
   <g class="marker{{if .HasAnomaly}} has-anomaly{{end}}" transform="translate({{.X}} {{.Y}})"><circle r="12"/><text>{{or .Number "!"}}</text></g>
   {{- end}}
-  <path class="scale-bar" d="M14 282v5h{{.ScaleBarWidth}}v-5"/>
-  <text x="14" y="277">{{$.FormatDistance .ScaleBarM}}</text>
-  <path class="north" d="M402 12l6 15-6-4-6 4z"/>
-  <text x="402" y="41" text-anchor="middle">N</text>
+  <path class="grid" d="M0 300h420"/>
+  <path class="scale-bar" d="M14 311v6h{{.ScaleBarWidth}}v-6"/>
+  <text x="{{.ScaleBarWidth}}" dx="22" y="318">{{$.FormatDistance .ScaleBarM}}</text>
+  <text x="392" y="318" text-anchor="end">N</text>
+  <path class="north" d="M402 306l6 15-6-4-6 4z"/>
 </svg>
 {{- else}}
 <p class="notice muted">{{icon "map-pin"}}No GPS position was recorded.</p>
