@@ -32,8 +32,19 @@ const findTxType = (account, { projectId, configVersion, txTypeId }) => {
 const isTicketOf = (projectId, unitId) => (ticket) =>
   ticket.unitId === unitId && ticket.projectId === projectId;
 
-const computeKnownUnit = async (account, { projectId, unitId, rows }) => {
+/**
+ * Returns the state of a unit: the server's last report, then a scanned ticket and this device's
+ * transactions that the report does not cover.
+ * @param {Account} account
+ * @param {string} projectId
+ * @param {string} unitId Normalized.
+ * @returns {Promise<import('../domain/knownUnit').KnownUnit>}
+ */
+export const readKnownUnit = async (account, projectId, unitId) => {
   const serverUnit = await account.units.findUnit(projectId, unitId);
+  const rows = account.queue
+    .listUnitRows(unitId)
+    .filter((row) => row.projectId === projectId && row.syncState !== 'failed');
   const serverState = createKnownUnit(unitId, serverUnit);
   const coveredSequence = Math.max(
     account.downloads.get()[projectId]?.coveredSequence ?? 0,
@@ -52,28 +63,6 @@ const computeKnownUnit = async (account, { projectId, unitId, rows }) => {
   // The server reports only its latest transaction, and the duplicate rule needs each type's.
   const ownTimes = Object.fromEntries(rows.map((row) => [row.txTypeId, row.capturedAt]));
   return { ...unit, lastTimeByTxType: { ...ownTimes, ...unit.lastTimeByTxType } };
-};
-
-/**
- * Returns the state of units: the server's last report, then a scanned ticket and this device's
- * transactions that the report does not cover.
- * @param {Account} account
- * @param {string} projectId
- * @param {string[]} unitIds Normalized.
- * @returns {Promise<import('../domain/knownUnit').KnownUnit[]>}
- */
-export const readKnownUnits = (account, projectId, unitIds) => {
-  const rowsByUnitId = new Map(unitIds.map((unitId) => [unitId, []]));
-  account.queue
-    .listRows()
-    .filter((row) => rowsByUnitId.has(row.unitId))
-    .filter((row) => row.projectId === projectId && row.syncState !== 'failed')
-    .forEach((row) => rowsByUnitId.get(row.unitId).push(row));
-  return Promise.all(
-    unitIds.map((unitId) =>
-      computeKnownUnit(account, { projectId, unitId, rows: rowsByUnitId.get(unitId) }),
-    ),
-  );
 };
 
 /**

@@ -13,7 +13,7 @@ import {
   MAX_TEXT_LENGTH,
   normalizeUnitId,
 } from '../domain';
-import { readKnownUnits } from './knownUnits';
+import { readKnownUnit } from './knownUnits';
 
 /**
  * @typedef {object} SaveResult
@@ -33,7 +33,9 @@ const listUnitForms = (form, configuration) => {
 const checkUnitForms = async (account, { form, configuration, locale, now, overrideReason }) => {
   const entries = listUnitForms(form, configuration);
   const unitIds = entries.map(({ unitForm }) => normalizeUnitId(unitForm.unitId));
-  const knownUnits = await readKnownUnits(account, form.projectId, unitIds);
+  const knownUnits = await Promise.all(
+    unitIds.map((unitId) => readKnownUnit(account, form.projectId, unitId)),
+  );
   return entries.map(({ row, unitForm }, index) => {
     const knownUnit = knownUnits[index];
     const check = checkForm({ configuration, form: unitForm, knownUnit, locale, now });

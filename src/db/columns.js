@@ -1,10 +1,10 @@
 // Decryption time grows with length, and most fields repeat a few UUIDs. A column is
-// `[values]` if its values are all equal or all distinct, else `[distinctValues, indexes]`.
+// `[[sharedValue]]`, `[values]` or `[distinctValues, indexes]`.
 const encodeColumn = (values) => {
   const distinctValues = [...new Set(values)];
-  if (distinctValues.length === 1 || distinctValues.length === values.length) {
-    return [distinctValues];
-  }
+  if (distinctValues.length === 1) return [distinctValues];
+  // An index takes about 3 characters, so it pays only if many values repeat.
+  if (distinctValues.length > values.length / 2) return [values];
   return [distinctValues, values.map((value) => distinctValues.indexOf(value))];
 };
 

@@ -71,10 +71,10 @@ export const createEncryptedStore = ({ storage, keyPrefix, cipher }) => {
     return values;
   };
 
-  const listKeys = async (namePrefix) =>
-    (await awaitStorage(storage.getAllKeys())).filter((key) =>
-      key.startsWith(keyPrefix + namePrefix),
-    );
+  const listKeys = async (namePrefix) => {
+    const prefix = keyPrefix + namePrefix;
+    return (await awaitStorage(storage.getAllKeys())).filter((key) => key.startsWith(prefix));
+  };
 
   const removeKeys = (keys) =>
     forEachChunk(keys, MAX_KEYS_PER_CALL, (chunk) => awaitStorage(storage.removeMany(chunk)));

@@ -16,6 +16,9 @@ const PAGES_PER_READ = 32;
 export const openQueueIndex = async (store, rowNames) => {
   const pages = new Map();
   const pageNumberById = new Map();
+  // Never shrinks: a listed page may no longer hold a row of the unit.
+  const pageNumbersByUnitId = new Map();
+  const rowCounts = { pending: 0, sending: 0, sent: 0, failed: 0 };
   const storedPageNumbers = rowNames
     .filter((name) => name.startsWith(PAGE_PREFIX))
     .map((name) => Number(name.slice(PAGE_PREFIX.length)))
@@ -24,8 +27,17 @@ export const openQueueIndex = async (store, rowNames) => {
   let allRows = null;
 
   const setPage = (rows, pageNumber) => {
-    pages.get(pageNumber)?.forEach(({ id }) => pageNumberById.delete(id));
-    rows.forEach(({ id }) => pageNumberById.set(id, pageNumber));
+    for (const { id, syncState } of pages.get(pageNumber) ?? []) {
+      pageNumberById.delete(id);
+      rowCounts[syncState] -= 1;
+    }
+    for (const { id, unitId, syncState } of rows) {
+      pageNumberById.set(id, pageNumber);
+      rowCounts[syncState] += 1;
+      const pageNumbers = pageNumbersByUnitId.get(unitId) ?? [];
+      if (!pageNumbers.includes(pageNumber))
+        pageNumbersByUnitId.set(unitId, [...pageNumbers, pageNumber]);
+    }
     if (rows.length > 0) pages.set(pageNumber, rows);
     else pages.delete(pageNumber);
     lastPageNumber = Math.max(lastPageNumber, pageNumber);
@@ -62,6 +74,15 @@ export const openQueueIndex = async (store, rowNames) => {
   return {
     hasRow: (id) => pageNumberById.has(id),
     getRow: (id) => pages.get(pageNumberById.get(id))?.find((row) => row.id === id) ?? null,
+    listUnitRows: (unitId) =>
+      [...(pageNumbersByUnitId.get(unitId) ?? [])]
+        .sort((a, b) => a - b)
+        .flatMap((pageNumber) => pages.get(pageNumber) ?? [])
+        .filter((row) => row.unitId === unitId),
+    getCounts: () => {
+      const { pending, sending, sent, failed } = rowCounts;
+      return { pending: pending + sending, sent, failed, unsent: pending + sending + failed };
+    },
     /** Returns the same array until a row changes. */
     listRows: () => {
       allRows ??= [].concat(...pages.values());

@@ -41,7 +41,9 @@ export const openQueueRepository = async (store, rowNames) => {
 
   return {
     listRows: index.listRows,
+    listUnitRows: index.listUnitRows,
     getRow: index.getRow,
+    getCounts: index.getCounts,
     /** Resolves to each item, or null where it is unreadable. */
     readItems: readReadableItems,
     readItem: async (id) => {

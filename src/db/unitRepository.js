@@ -3,17 +3,17 @@ import { CORRUPT } from './encryptedStore';
 import { forEachChunk } from './scheduling';
 
 const ROW_PREFIX = 'units/';
-// 100,000 units give buckets of about 25, which decrypt in a few milliseconds.
-const BUCKET_COUNT = 4093;
-const BUCKETS_PER_WRITE = 8;
-const MAX_CACHED_BUCKET_COUNT = 500;
+// 100,000 units give buckets of about 50, which decrypt in a few milliseconds.
+const BUCKET_COUNT = 2039;
+const BUCKETS_PER_WRITE = 6;
+const MAX_CACHED_BUCKET_COUNT = 400;
 const STORED_FIELDS = [
   'id',
   'unitTypeId',
   'status',
-  'statusSince',
+  'statusAgeMs',
   'lastLocationId',
-  'lastTxAt',
+  'lastTxMs',
   'lastTransactionId',
   'lastTxTypeId',
   'destinationLocationId',
@@ -30,6 +30,19 @@ const getBucketName = (projectId, unitId) => {
   }
   return `${ROW_PREFIX}${projectId}/${hash}`;
 };
+
+// As numbers, the two times take a third of the bytes to encrypt.
+const packTimes = (unit) => {
+  const lastTxMs = unit.lastTxAt ? Date.parse(unit.lastTxAt) : null;
+  const statusAgeMs = unit.statusSince ? lastTxMs - Date.parse(unit.statusSince) : null;
+  return { ...unit, lastTxMs, statusAgeMs };
+};
+
+const unpackTimes = ({ lastTxMs, statusAgeMs, ...unit }) => ({
+  ...unit,
+  lastTxAt: lastTxMs === null ? null : new Date(lastTxMs).toISOString(),
+  statusSince: statusAgeMs === null ? null : new Date(lastTxMs - statusAgeMs).toISOString(),
+});
 
 const decodeBucket = (value) =>
   value === null || value === CORRUPT ? [] : decodeColumns(value, STORED_FIELDS);
@@ -73,7 +86,8 @@ export const createUnitRepository = (store) => {
       }
       try {
         const [units] = await recentBuckets.get(name);
-        return units.find(({ id }) => id === unitId) ?? null;
+        const unit = units.find(({ id }) => id === unitId);
+        return unit ? unpackTimes(unit) : null;
       } catch (error) {
         recentBuckets.delete(name);
         throw error;
@@ -89,7 +103,7 @@ export const createUnitRepository = (store) => {
         add: (unit) => {
           const name = getBucketName(projectId, unit.id);
           if (!buckets.has(name)) buckets.set(name, new Map());
-          buckets.get(name).set(unit.id, unit);
+          buckets.get(name).set(unit.id, packTimes(unit));
         },
         flush: async () => {
           await forEachChunk([...buckets], BUCKETS_PER_WRITE, (chunk) =>

@@ -9,6 +9,7 @@ const SIGNED_OUT_STATE = {
   listedUnits: {},
   downloads: {},
   queueRows: [],
+  queueCounts: { pending: 0, sent: 0, failed: 0, unsent: 0 },
   lastSyncAt: null,
 };
 
@@ -30,6 +31,7 @@ export const accountSlice = createSlice({
               listedUnits: account.listedUnits.get(),
               downloads: account.downloads.get(),
               queueRows: account.queue.listRows(),
+              queueCounts: account.queue.getCounts(),
               lastSyncAt: account.syncState.get().lastSyncAt,
             }
           : { ...SIGNED_OUT_STATE, endReason: account?.endReason.get() ?? null };

@@ -1,6 +1,6 @@
 import { openDevice } from '../db/device';
 import { parseServerUrl } from '../domain';
-import { removeUnreferencedData } from '../sync/retention';
+import { removeOrphanedPhotos, removeUnusedConfigurations } from '../sync/retention';
 import { endExpiredSession } from '../sync/session';
 import { updateApp } from './appSlice';
 import { startRuntime } from './runtime';
@@ -17,7 +17,7 @@ const openLocalData = async (services) => {
   await Promise.allSettled([
     services.files.clearTemporaryFiles(),
     account && endExpiredSession(account, services.clock.now()),
-    account && removeUnreferencedData(account),
+    account && removeUnusedConfigurations(account),
   ]);
   return device;
 };
@@ -28,6 +28,7 @@ export const launchApp =
   (dispatch, getState, { services, app, runLifecycleStep }) =>
     runLifecycleStep(async () => {
       if (app.runtime) return;
+      const isFirstLaunch = !app.device;
       dispatch(updateApp({ launchStatus: 'loading' }));
       try {
         const device = app.device ?? (await openLocalData(services));
@@ -42,6 +43,10 @@ export const launchApp =
       const requestedSync = app.runtime.requestSync();
       dispatch(updateApp({ ...describeDevice(app.device), launchStatus: 'ready' }));
       await requestedSync;
+
+      // This lists every photo file, so the first screen does not wait for it.
+      const account = app.device.getActiveAccount();
+      if (isFirstLaunch && account) await removeOrphanedPhotos(account).catch(() => {});
     });
 
 /** Stops syncing, live updates and every timer. */

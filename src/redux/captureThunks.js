@@ -1,5 +1,5 @@
 import { allocateUnitId, deleteForm, writeForm } from '../capture/forms';
-import { acceptScan, readKnownUnits } from '../capture/knownUnits';
+import { acceptScan, readKnownUnit } from '../capture/knownUnits';
 import { discardPhoto, importPhoto } from '../capture/photos';
 import { commitForm } from '../capture/saveForm';
 import { normalizeUnitId, validateUnitId } from '../domain';
@@ -89,8 +89,7 @@ export const lookUpUnit =
       // For an unseen unit and for any failure, the local state is the answer.
       await downloadUnit(services, account, { projectId, unitId }).catch(() => {});
     }
-    const [knownUnit] = await readKnownUnits(account, projectId, [unitId]);
-    return knownUnit;
+    return readKnownUnit(account, projectId, unitId);
   };
 
 /**

@@ -1,5 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
+import { createSelector } from '@reduxjs/toolkit';
 
 const selectSavedRows = (state) => state.account.queueRows;
 
@@ -23,11 +22,6 @@ export const selectQueueRow = createSelector(
 
 /** Selects `{ pending, sent, failed, unsent }`. */
 export const selectQueueCounts = createSelector(
-  [selectSavedRows],
-  (rows) => {
-    const sent = rows.filter(({ syncState }) => syncState === 'sent').length;
-    const failed = rows.filter(({ syncState }) => syncState === 'failed').length;
-    return { pending: rows.length - sent - failed, sent, failed, unsent: rows.length - sent };
-  },
-  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  ['pending', 'sent', 'failed', 'unsent'].map((name) => (state) => state.account.queueCounts[name]),
+  (pending, sent, failed, unsent) => ({ pending, sent, failed, unsent }),
 );

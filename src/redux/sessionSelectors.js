@@ -110,14 +110,3 @@ export const selectLocation = createSelector(
   ],
   (locations, locationId) => findById(locations, locationId),
 );
-
-/** Selects the active transaction types that the chosen location allows. */
-export const selectAllowedTxTypes = createSelector(
-  [selectConfiguration, selectLocation],
-  (configuration, location) =>
-    location
-      ? configuration.txTypes.filter(
-          ({ id, active }) => active && location.allowedTxTypeIds.includes(id),
-        )
-      : [],
-);

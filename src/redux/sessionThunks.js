@@ -1,6 +1,5 @@
 import { AppError } from '../domain';
 import { fetchConfiguration, refreshSession, startSession } from '../sync/session';
-import { selectQueueCounts } from './queueSelectors';
 import { SERVER_TAGS, serverApi } from './serverApi';
 
 /**
@@ -26,7 +25,7 @@ export const signOut =
     const { token } = account.getTokens();
     // The write waits for a save that is in progress, so that the count includes it.
     await account.store.write(() => {
-      if (selectQueueCounts(getState()).unsent > discardCount) throw new AppError('unsentItems');
+      if (account.queue.getCounts().unsent > discardCount) throw new AppError('unsentItems');
     });
     try {
       await app.device.removeAccount(account);

@@ -39,5 +39,7 @@ export const createStore = (services) => {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(serverApi.middleware),
+    // The default waits for an animation frame, which never comes in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 };

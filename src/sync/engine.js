@@ -15,9 +15,6 @@ import { syncActiveAccount, syncOtherAccounts } from './syncAccounts';
 
 const EMPTY_OUTCOME = { sentCount: 0, failedCount: 0, errorCode: null };
 
-const countPendingRows = (account) =>
-  account?.queue.listRows().filter(({ syncState }) => syncState === 'pending').length ?? 0;
-
 /**
  * Creates the scheduler of sync runs: one at a time, with backoff after a failure.
  * @param {{ services: import('../context/services').Services,
@@ -54,7 +51,12 @@ export const createSyncEngine = ({ services, device, isOnline, onStart, onProgre
     const { hasPendingItems } = await syncOtherAccounts(run);
 
     runNumber += 1;
-    const result = { ...outcome, runNumber, isManual, pendingCount: countPendingRows(account) };
+    const result = {
+      ...outcome,
+      runNumber,
+      isManual,
+      pendingCount: account?.queue.getCounts().pending ?? 0,
+    };
     onFinish(isSignedIn() ? result : null);
     return { result, needsRetry: outcome.errorCode !== null || hasPendingItems };
   };

@@ -1,6 +1,7 @@
 import { deleteUnusedPhotos, removeQueueItems } from '../db/cleanup';
 import { forEachChunk } from '../db/scheduling';
-import { createKnownUnit, DAY_MS, mergeTicket } from '../domain';
+import { DAY_MS } from '../domain';
+import { findMissingIds } from './verifySentItems';
 
 /** @typedef {import('../db/account').Account} Account */
 
@@ -28,37 +29,50 @@ export const removeOldSentItems = (account, now) => {
 };
 
 /**
- * Removes the scanned tickets that are over 30 days old or whose dispatch the server knows.
+ * Resolves to the IDs of the scanned tickets whose dispatch has reached the server.
+ * @param {import('../api').Api} api
  * @param {Account} account
- * @param {number} now
  */
-export const removeObsoleteTickets = async (account, now) => {
-  const obsoleteIds = new Set();
-  await forEachChunk(account.tickets.get(), 1, async ([ticket]) => {
-    const serverUnit = await account.units.findUnit(ticket.projectId, ticket.unitId);
-    const isNeeded = mergeTicket(createKnownUnit(ticket.unitId, serverUnit), [], ticket).length > 0;
-    if (!isNeeded || now - ticket.scannedAt > RETENTION_MS) obsoleteIds.add(ticket.id);
-  });
-  if (obsoleteIds.size === 0) return;
-  await account.tickets.update((tickets) => tickets.filter(({ id }) => !obsoleteIds.has(id)));
+export const findDeliveredTicketIds = async (api, account) => {
+  const tickets = account.tickets.get();
+  const missingIds = new Set(await findMissingIds(api, tickets));
+  return new Set(tickets.map(({ id }) => id).filter((id) => !missingIds.has(id)));
 };
 
 /**
- * Removes the photos and configuration versions that nothing stored references. Call it only at
- * launch, because a form that is open but not stored yet may use them.
+ * Removes the scanned tickets that are over 30 days old or among `deliveredIds`.
+ * @param {Account} account
+ * @param {{ deliveredIds: Set<string>, now: number }} criteria
+ */
+export const removeObsoleteTickets = (account, { deliveredIds, now }) =>
+  account.tickets.update((tickets) => {
+    const keptTickets = tickets.filter(
+      ({ id, scannedAt }) => !deliveredIds.has(id) && now - scannedAt <= RETENTION_MS,
+    );
+    return keptTickets.length < tickets.length ? keptTickets : tickets;
+  });
+
+/**
+ * Removes the configuration versions that nothing stored references. Call it only before a form
+ * can be open, because one that is not stored yet may use them.
  * @param {Account} account
  */
-export const removeUnreferencedData = async (account) => {
-  const photoIds = await account.photos.listUnrecordedIds();
-  await account.store.write((batch) => {
+export const removeUnusedConfigurations = (account) =>
+  account.store.write((batch) => {
     const currentVersions = (account.session.get()?.projects ?? []).map(
       ({ id, configVersion }) => ({
         projectId: id,
         configVersion,
       }),
     );
-    const references = [...currentVersions, ...account.forms.get(), ...account.queue.listRows()];
+    const references = currentVersions.concat(account.forms.get(), account.queue.listRows());
     account.configurations.keepOnly(batch, references);
   });
-  await deleteUnusedPhotos(account, photoIds);
-};
+
+/**
+ * Deletes the photos that a process kill left without a form or a queue item. Call it only before
+ * a photo can be taken, because its form may not be stored yet.
+ * @param {Account} account
+ */
+export const removeOrphanedPhotos = async (account) =>
+  deleteUnusedPhotos(account, await account.photos.listUnrecordedIds());

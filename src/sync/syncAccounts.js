@@ -1,5 +1,5 @@
 import { downloadStatuses } from './downloadStatuses';
-import { removeObsoleteTickets, removeOldSentItems } from './retention';
+import { findDeliveredTicketIds, removeObsoleteTickets, removeOldSentItems } from './retention';
 import { createAccountApi, refreshSession } from './session';
 import { uploadQueue } from './uploadQueue';
 import { verifySentItems } from './verifySentItems';
@@ -42,7 +42,13 @@ const createUploadSteps = ({ services, assertRunning }, account, listeners) => {
 };
 
 const downloadAllStatuses = async ({ services, assertRunning }, account) => {
-  const { projects = [], projectId: chosenId } = account.session.get() ?? {};
+  if (!account.session.get()) return;
+  const { projects, projectId: chosenId } = account.session.get();
+  // Asked first, so that the download includes these dispatches.
+  const deliveredIds = await findDeliveredTicketIds(
+    createAccountApi(services, account, 'uploadToken'),
+    account,
+  );
   const projectIds = projects
     .filter(({ active }) => active)
     .map(({ id }) => id)
@@ -51,7 +57,7 @@ const downloadAllStatuses = async ({ services, assertRunning }, account) => {
     assertRunning();
     await downloadStatuses(services, account, projectId);
   }
-  await removeObsoleteTickets(account, services.clock.now());
+  await removeObsoleteTickets(account, { deliveredIds, now: services.clock.now() });
 };
 
 /**
@@ -110,7 +116,7 @@ export const syncOtherAccounts = async (run) => {
       ...createUploadSteps(run, account, { onStart: ignoreEvent, onResults: ignoreEvent }),
       () => isEmpty() && run.device.removeAccount(account, { unlessActive: true }),
     ]);
-    hasPendingItems ||= account.queue.listRows().some(({ syncState }) => syncState === 'pending');
+    hasPendingItems ||= account.queue.getCounts().pending > 0;
   }
   return { hasPendingItems };
 };

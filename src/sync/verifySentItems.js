@@ -5,9 +5,14 @@ import { forEachChunk } from '../db/scheduling';
 const IDS_PER_REQUEST = 1000;
 const ITEMS_PER_WRITE = 50;
 
-const findMissingIds = async (api, rows) => {
+/**
+ * Resolves to the IDs of those transactions that the server does not hold.
+ * @param {import('../api').Api} api
+ * @param {{ id: string }[]} transactions
+ */
+export const findMissingIds = async (api, transactions) => {
   const missingIds = [];
-  await forEachChunk(rows, IDS_PER_REQUEST, async (chunk) => {
+  await forEachChunk(transactions, IDS_PER_REQUEST, async (chunk) => {
     const response = await api.findMissingTransactions({ ids: chunk.map(({ id }) => id) });
     missingIds.push(...response.missingIds);
   });

@@ -42,4 +42,10 @@ const getConfigVersion = ({ project, version }, { server }) => {
   return configuration;
 };
 
-export const accountOperations = { getHealth, login, logout, getConfig, getConfigVersion };
+export const accountOperations = Object.freeze({
+  getHealth,
+  login,
+  logout,
+  getConfig,
+  getConfigVersion,
+});

@@ -84,7 +84,7 @@ const listUnitStatuses = ({ project, cursor = '0' }, { server }) => {
   };
 };
 
-export const transactionOperations = {
+export const transactionOperations = Object.freeze({
   uploadPhoto,
   getPhoto,
   postTransaction,
@@ -92,4 +92,4 @@ export const transactionOperations = {
   findMissingTransactions,
   getUnit,
   listUnitStatuses,
-};
+});

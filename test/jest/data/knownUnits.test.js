@@ -138,6 +138,19 @@ describe('a ticket', () => {
     expect(await getStatus(landfillPhone)).toBe('received');
   });
 
+  test('from a clock that is ahead is dropped once the server has its dispatch', async () => {
+    const { pitPhone, landfillPhone, server, loadOut } = await dispatchLoad();
+    await landfillPhone.dispatch(
+      readScan(encodeTicket({ ...loadOut, capturedAt: '2099-01-01T00:00:00Z' })),
+    );
+    await pitPhone.sync();
+    server.setUnit({ id: UNIT_ID, status: 'received', lastTxAt: loadOut.capturedAt });
+
+    await landfillPhone.sync();
+
+    expect(await getStatus(landfillPhone)).toBe('received');
+  });
+
   test('of another project is refused', async () => {
     const { landfillPhone, loadOut } = await dispatchLoad();
     const text = encodeTicket({ ...loadOut, projectId: otherConfiguration.project.id });
