@@ -76,6 +76,7 @@ export const createDateFormatters = (locale, t) => {
     formatTime,
     formatDate,
     formatFullDate,
+    formatMonth: createFormatter({ month: 'short', year: 'numeric' }),
     formatDateTime: (date) => `${formatDate(date)}, ${formatTime(date)}`,
     formatDay: (date, now) => {
       const dayCount = differenceInCalendarDays(now, date);

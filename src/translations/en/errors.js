@@ -32,4 +32,9 @@ export default {
   unknownPhoto: 'A photo did not reach the server',
   invalidDestination: 'The destination is not valid',
   invalidStockpile: 'The stockpile is not valid',
+  commentTooLong: 'Keep the comment to 2,000 characters.',
+  correctionsDisabled: 'This project does not allow corrections.',
+  correctionForbidden:
+    'Only a supervisor of the location, or the author on the same day, can correct this.',
+  transactionVoided: 'This record has already been voided.',
 };

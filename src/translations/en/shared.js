@@ -18,6 +18,17 @@ export default {
     yes: 'Yes',
     yesterday: 'Yesterday',
   },
+  discardInput: {
+    title: 'Discard what you typed?',
+    message: 'It has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  serverData: {
+    offlineTitle: 'No connection',
+    offline: 'Offline.',
+    stale: 'This may be out of date.',
+  },
   durations: { minutes: '%{value} min', hours: '%{value} h', days: '%{value} days' },
   locationKinds: {
     extraction: 'Extraction site',

@@ -32,4 +32,9 @@ export default {
   unknownPhoto: 'Une photo n’est pas parvenue au serveur',
   invalidDestination: 'La destination n’est pas valide',
   invalidStockpile: 'La pile n’est pas valide',
+  commentTooLong: 'Limitez le commentaire à 2 000 caractères.',
+  correctionsDisabled: 'Ce projet n’autorise pas les corrections.',
+  correctionForbidden:
+    'Seul un superviseur du site, ou l’auteur le jour même, peut corriger cette saisie.',
+  transactionVoided: 'Cette saisie a déjà été annulée.',
 };

@@ -18,6 +18,17 @@ export default {
     yes: 'Oui',
     yesterday: 'Hier',
   },
+  discardInput: {
+    title: 'Abandonner votre texte ?',
+    message: 'Il n’a pas été enregistré.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer',
+  },
+  serverData: {
+    offlineTitle: 'Aucune connexion',
+    offline: 'Hors ligne.',
+    stale: 'Ces données ne sont peut-être plus à jour.',
+  },
   durations: { minutes: '%{value} min', hours: '%{value} h', days: '%{value} jours' },
   locationKinds: {
     extraction: 'Site d’extraction',

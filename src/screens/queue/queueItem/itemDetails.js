@@ -2,11 +2,10 @@ import Card from '../../../components/cards/card';
 import TransactionValues from '../../../components/cards/transactionValues';
 import Banner from '../../../components/feedback/banner';
 import DetailRow from '../../../components/lists/detailRow';
+import PositionRow from '../../../components/lists/positionRow';
 import PhotoStrip from '../../../components/photos/photoStrip';
 import { findById } from '../../../domain';
 import { useTranslation } from '../../../translations';
-
-const COORDINATE_FORMAT = { minimumFractionDigits: 5, maximumFractionDigits: 5 };
 
 /**
  * The warnings, values, place, time and photos of a queue item.
@@ -14,18 +13,9 @@ const COORDINATE_FORMAT = { minimumFractionDigits: 5, maximumFractionDigits: 5 }
  *   configuration?: object }} props `configuration` is absent once the user has left the project.
  */
 const ItemDetails = ({ item: { transaction, warnings, photos }, configuration }) => {
-  const { t, formatDistance, formatFullDate, formatNumber, formatTime } = useTranslation();
-  const { capturedAt, lat, lng, gpsAccuracyM } = transaction;
+  const { t, formatFullDate, formatTime } = useTranslation();
+  const { capturedAt } = transaction;
   const location = findById(configuration?.locations ?? [], transaction.locationId);
-
-  const describePosition = () => {
-    if (typeof lat !== 'number') return t('queue.item.noPosition');
-    return t('queue.item.position', {
-      lat: formatNumber(lat, COORDINATE_FORMAT),
-      lng: formatNumber(lng, COORDINATE_FORMAT),
-      accuracy: formatDistance(gpsAccuracyM),
-    });
-  };
 
   return (
     <>
@@ -42,7 +32,7 @@ const ItemDetails = ({ item: { transaction, warnings, photos }, configuration })
           label={t('queue.item.time')}
           value={`${formatFullDate(capturedAt)}, ${formatTime(capturedAt)}`}
         />
-        <DetailRow label={t('queue.item.gps')} value={describePosition()} />
+        <PositionRow transaction={transaction} />
         {configuration && (
           <TransactionValues configuration={configuration} transaction={transaction} />
         )}

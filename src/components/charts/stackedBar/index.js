@@ -1,0 +1,88 @@
+import { scaleLinear } from 'd3-scale';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
+import { useStyles, useTheme } from '../../../themes';
+import { useTranslation } from '../../../translations';
+import Touchable from '../../buttons/touchable';
+import AppText from '../../text/appText';
+import { getSeriesColor } from '../palette';
+import createStyles from './styles';
+
+const BAR_HEIGHT = 16;
+const SEGMENT_GAP = 2;
+// A share of a fraction of a percent stays visible.
+const MIN_SEGMENT_WIDTH = 6;
+
+const layOutSegments = (segments, total, width) => {
+  const scale = scaleLinear([0, total], [0, width - segments.length * MIN_SEGMENT_WIDTH]);
+  let nextX = 0;
+  return segments.map((segment, index) => {
+    const x = nextX;
+    nextX += MIN_SEGMENT_WIDTH + scale(segment.value);
+    return { ...segment, x, width: nextX - x, color: getSeriesColor(index) };
+  });
+};
+
+/**
+ * The shares of a total, with a legend that gives each value. A tap on a share adds its percentage.
+ * @param {{ segments: { id: string, label: string, value: number }[] }} props
+ */
+const StackedBar = ({ segments }) => {
+  const styles = useStyles(createStyles);
+  const { colors, opacities } = useTheme();
+  const { formatNumber, formatPercent } = useTranslation();
+  const { width, onLayout } = useLayoutWidth();
+  const [selectedId, setSelectedId] = useState(null);
+  const total = segments.reduce((sum, { value }) => sum + value, 0);
+  const bars = layOutSegments(segments, total, width);
+  const selectedBar = bars.find(({ id }) => id === selectedId);
+  const formatShare = (value) => `${formatNumber(value)} (${formatPercent((100 * value) / total)})`;
+
+  return (
+    <View>
+      <View style={styles.plot} onLayout={onLayout}>
+        <View aria-hidden style={styles.bar}>
+          <Svg width={width} height={BAR_HEIGHT}>
+            {bars.map((bar, index) => (
+              <Rect
+                key={bar.id}
+                x={bar.x}
+                width={bar.width - (index < bars.length - 1 ? SEGMENT_GAP : 0)}
+                height={BAR_HEIGHT}
+                fill={colors[bar.color]}
+                opacity={selectedBar && bar !== selectedBar ? opacities.disabled : 1}
+              />
+            ))}
+          </Svg>
+        </View>
+        <View style={styles.targets}>
+          {bars.map((bar) => (
+            <Touchable
+              key={bar.id}
+              aria-label={`${bar.label}, ${formatShare(bar.value)}`}
+              style={{ width: bar.width }}
+              onPress={() => setSelectedId(bar === selectedBar ? null : bar.id)}
+            />
+          ))}
+        </View>
+      </View>
+      <View style={styles.legend}>
+        {bars.map((bar) => (
+          <View key={bar.id} style={styles.entry}>
+            <View style={[styles.dot, { backgroundColor: colors[bar.color] }]} />
+            <AppText variant="caption" style={styles.entryText}>
+              {`${bar.label} `}
+              <AppText variant="captionStrong">
+                {bar === selectedBar ? formatShare(bar.value) : formatNumber(bar.value)}
+              </AppText>
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+};
+
+export default StackedBar;

@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+export default (theme) =>
+  StyleSheet.create({
+    plot: {
+      justifyContent: 'center',
+      height: theme.sizes.touchTarget,
+      marginTop: -theme.spacing(3),
+      marginBottom: -theme.spacing(1),
+    },
+    bar: { overflow: 'hidden', borderRadius: theme.radii.pill },
+    targets: {
+      position: 'absolute',
+      width: '100%',
+      height: '100%',
+      flexDirection: 'row',
+      overflow: 'hidden',
+    },
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      columnGap: theme.spacing(4),
+      rowGap: theme.spacing(1),
+    },
+    entry: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: theme.spacing(1.5),
+      maxWidth: '100%',
+    },
+    entryText: { flexShrink: 1 },
+    dot: { width: theme.spacing(2.5), height: theme.spacing(2.5), borderRadius: theme.radii.pill },
+  });

@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export default (theme) =>
+  StyleSheet.create({
+    map: { overflow: 'hidden', backgroundColor: theme.colors.surface },
+  });

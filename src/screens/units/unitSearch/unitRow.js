@@ -1,0 +1,29 @@
+import SyncBadge from '../../../components/feedback/syncBadge';
+import ListRow from '../../../components/lists/listRow';
+import { getTransactionIcon } from '../../../constants/icons';
+import { findById } from '../../../domain';
+import { useLabels } from '../../../hooks/useLabels';
+import { useTranslation } from '../../../translations';
+import StatusBadge from '../statusBadge';
+
+/**
+ * A search result. A unit from this device has a `syncState` in place of a `status`.
+ * @param {{ unit: object, onPress: (unitId: string) => void }} props
+ */
+const UnitRow = ({ unit, onPress }) => {
+  const { formatDateTime } = useTranslation();
+  const { configuration, getLocationName } = useLabels();
+  const { id, status, syncState, lastTxTypeId, lastLocationId, lastTxAt } = unit;
+  return (
+    <ListRow
+      isTitleUnitId
+      icon={getTransactionIcon(findById(configuration.txTypes, lastTxTypeId))}
+      title={id}
+      subtitle={lastTxAt && `${getLocationName(lastLocationId)} · ${formatDateTime(lastTxAt)}`}
+      trailing={status ? <StatusBadge status={status} /> : <SyncBadge syncState={syncState} />}
+      onPress={() => onPress(id)}
+    />
+  );
+};
+
+export default UnitRow;
