@@ -127,7 +127,7 @@ func (a *admission) checkContent(ctx context.Context, transaction *model.Transac
 	}
 	for _, photoID := range transaction.PhotoIDs {
 		if a.authorByPhoto[photoID] != transaction.UserID {
-			return nil, model.NewInvalidError(CodeUnknownPhoto, "Photo %s has not been uploaded.", photoID)
+			return nil, model.NewInvalidError(CodeUnknownPhoto, "One of its photos has not been uploaded.")
 		}
 	}
 	return configuration, nil

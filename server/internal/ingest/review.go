@@ -2,7 +2,6 @@ package ingest
 
 import (
 	"context"
-	"slices"
 
 	"lodeline/internal/model"
 )
@@ -11,7 +10,11 @@ import (
 // receipt. The administrator's decision overrides the author's deactivation, revoked device or
 // lost membership. Any other cause of rejection is returned, and the payload stays pending.
 func (s *Service) Resubmit(ctx context.Context, scope model.Scope, rejectionID model.ID) error {
-	rejection, author, err := s.getReviewableRejection(ctx, scope, rejectionID)
+	rejection, err := s.getReviewableRejection(ctx, scope, rejectionID)
+	if err != nil {
+		return err
+	}
+	author, err := s.store.GetUser(ctx, scope.TenantID, rejection.UserID)
 	if err != nil {
 		return err
 	}
@@ -36,7 +39,7 @@ func (s *Service) Resubmit(ctx context.Context, scope model.Scope, rejectionID m
 
 // Dismiss marks a rejected transaction as reviewed. Its payload is kept.
 func (s *Service) Dismiss(ctx context.Context, scope model.Scope, rejectionID model.ID) error {
-	if _, _, err := s.getReviewableRejection(ctx, scope, rejectionID); err != nil {
+	if _, err := s.getReviewableRejection(ctx, scope, rejectionID); err != nil {
 		return err
 	}
 	return s.writeChains(ctx, scope.TenantID, func(w *writer) error {
@@ -44,28 +47,11 @@ func (s *Service) Dismiss(ctx context.Context, scope model.Scope, rejectionID mo
 	})
 }
 
-// getReviewableRejection allows the administrators of the payload's project or, if it names
-// none, of any project of its author.
-func (s *Service) getReviewableRejection(ctx context.Context, scope model.Scope, id model.ID) (model.RejectedTransaction, model.User, error) {
+func (s *Service) getReviewableRejection(ctx context.Context, scope model.Scope, id model.ID) (model.RejectedTransaction, error) {
 	if scope.Role != model.RoleAdmin {
-		return model.RejectedTransaction{}, model.User{}, model.ErrForbidden
+		return model.RejectedTransaction{}, model.ErrForbidden
 	}
-	rejection, err := s.store.FindRejection(ctx, scope.TenantID, id)
-	if err != nil {
-		return model.RejectedTransaction{}, model.User{}, err
-	}
-	author, err := s.store.GetUser(ctx, scope.TenantID, rejection.UserID)
-	if err != nil {
-		return model.RejectedTransaction{}, model.User{}, err
-	}
-	projectIDs := author.Scope().ProjectIDs()
-	if rejection.ProjectID != nil {
-		projectIDs = []model.ID{*rejection.ProjectID}
-	}
-	if !slices.ContainsFunc(projectIDs, scope.HasProject) {
-		return model.RejectedTransaction{}, model.User{}, model.ErrNotFound
-	}
-	return rejection, author, nil
+	return s.store.GetRejectedTransaction(ctx, scope, id)
 }
 
 func (w *writer) closeRejection(ctx context.Context, scope model.Scope, id model.ID, status model.RejectionStatus) error {

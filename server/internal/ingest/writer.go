@@ -71,7 +71,7 @@ func (w *writer) replayUnits(ctx context.Context, units lockedUnits, restartedKe
 			transactions = added[key]
 			revisableIDs = append(revisableIDs, state.ListRevisableFindingIDs()...)
 		}
-		configurations, err := w.loadConfigurations(ctx, transactions)
+		configurations, err := loadConfigurations(ctx, w.configurations, w.tenantID, transactions)
 		if err != nil {
 			return nil, err
 		}
@@ -86,10 +86,6 @@ func (w *writer) replayUnits(ctx context.Context, units lockedUnits, restartedKe
 		return nil, err
 	}
 	return findings, w.SaveUnits(ctx, changes)
-}
-
-func (w *writer) loadConfigurations(ctx context.Context, transactions []*model.Transaction) (chain.Configurations, error) {
-	return loadConfigurations(ctx, w.configurations, w.tenantID, transactions)
 }
 
 // loadConfigurations returns the versions under which the transactions of one project were captured.

@@ -21,12 +21,11 @@ func (w *ChainWriter) InsertRejections(ctx context.Context, rejections []model.R
 	return insertRows(ctx, w.tx, "rejected_transactions", "tenant_id, "+rejectionColumns, buildOverwrite("code, reason"), rows)
 }
 
-// FindRejection returns a rejected transaction without an access check, or model.ErrNotFound.
-func (s *Store) FindRejection(ctx context.Context, tenantID, id model.ID) (model.RejectedTransaction, error) {
-	var rejection model.RejectedTransaction
-	err := s.db.GetContext(ctx, &rejection,
-		`SELECT `+rejectionColumns+` FROM rejected_transactions WHERE tenant_id = ? AND id = ?`, tenantID, id)
-	return rejection, wrapError("find rejected transaction", err)
+// GetRejectedTransaction returns every column of a rejected transaction that scope may see.
+func (s *Store) GetRejectedTransaction(ctx context.Context, scope model.Scope, id model.ID) (model.RejectedTransaction, error) {
+	rejection, err := getWhere[model.RejectedTransaction](ctx, s,
+		"SELECT "+rejectionColumns+" FROM rejected_transactions", matchRejections(scope).and(match("id = ?", id)))
+	return rejection, wrapError("get rejected transaction", err)
 }
 
 // CloseRejection records the review of a rejected transaction. It returns false if that is no
