@@ -23,13 +23,13 @@ export const hasFormContent = (form) =>
   ].every(isBlankInput);
 
 /**
- * Returns the active transaction types that a location allows.
+ * Returns the active transaction types that a location allows, in the location's order.
  * @param {import('./configuration').Configuration} configuration
  * @param {string} locationId
  */
 export const getAllowedTxTypes = ({ locations, txTypes }, locationId) => {
   const allowedIds = findById(locations, locationId)?.allowedTxTypeIds ?? [];
-  return txTypes.filter(({ id, active }) => active && allowedIds.includes(id));
+  return allowedIds.map((id) => findById(txTypes, id)).filter((txType) => txType?.active);
 };
 
 /**

@@ -3,8 +3,6 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../context/services';
 
-import { useIsForeground } from './useIsForeground';
-
 // The system shows one permission dialog at a time and drops a request made during another.
 const lastRequests = new WeakMap();
 const enqueueRequest = (permissions, name) => {
@@ -22,8 +20,7 @@ const enqueueRequest = (permissions, name) => {
  *   isRefused: boolean, openSettings: () => Promise<void> }}
  */
 export const usePermission = (name) => {
-  const { permissions } = useServices();
-  const isForeground = useIsForeground();
+  const { permissions, appState } = useServices();
   const isFocused = useIsFocused();
   const [status, setStatus] = useState(null);
 
@@ -36,10 +33,12 @@ export const usePermission = (name) => {
 
   const isAnswered = status !== null;
   useEffect(() => {
-    if (isAnswered && isForeground && isFocused) {
+    if (!isAnswered || !isFocused) return undefined;
+    const checkStatus = () =>
       permissions.checkPermission(name).then(setStatus, () => setStatus('unavailable'));
-    }
-  }, [permissions, name, isAnswered, isForeground, isFocused]);
+    checkStatus();
+    return appState.watchForeground((isForeground) => isForeground && checkStatus());
+  }, [permissions, appState, name, isAnswered, isFocused]);
 
   const openSettings = useCallback(() => permissions.openSettings(), [permissions]);
 

@@ -41,7 +41,11 @@ export const useStoredForm = ({ mode, locationId, initialTxTypeId }) => {
     return storedForm ? { ...blankForm, id: storedForm.id } : blankForm;
   });
 
-  const isOutdated = form.configVersion !== configuration.project.configVersion;
+  // An emptied form must not pass its capture time or location on to the next unit.
+  const isOutdated =
+    form.configVersion !== configuration.project.configVersion ||
+    form.capturedAt !== null ||
+    form.locationId !== locationId;
   if (isOutdated && !hasFormContent(form))
     setForm({ ...createBlankForm(form.txTypeId), id: form.id });
 

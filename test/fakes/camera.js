@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { createObservable } from './observable';
 
 const FRAMES_PER_SCAN = 5;
+const EMPTY_FRAMES_PER_SCAN = 20;
 
 /**
  * Creates a camera that draws nothing. `camera.picture` is what the next photo shows.
@@ -21,7 +22,7 @@ export const createFakeCamera = (savePicture) => {
      */
     scanCodes: (...codes) => {
       Array.from({ length: FRAMES_PER_SCAN }).forEach(() => frames.set(codes));
-      frames.set([]);
+      Array.from({ length: EMPTY_FRAMES_PER_SCAN }).forEach(() => frames.set([]));
     },
   };
 

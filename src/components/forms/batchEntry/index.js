@@ -27,24 +27,22 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
 
   if (!isTyping && !cameraPermission.isRefused) {
     return (
-      <View style={styles.camera}>
-        <Scanner
-          isCompact
-          hint={t('batch.scanHint')}
-          isPaused={isPaused}
-          isCodeAccepted={(code) =>
-            isTicket(code) || matchUnitTypes(configuration.unitTypes, code).length > 0
-          }
-          controls={
-            <CameraButton
-              icon={Keyboard}
-              label={t('batch.typeIds')}
-              onPress={() => setIsTyping(true)}
-            />
-          }
-          onScan={onCode}
-        />
-      </View>
+      <Scanner
+        isCompact
+        hint={t('batch.scanHint')}
+        isPaused={isPaused}
+        isCodeAccepted={(code) =>
+          isTicket(code) || matchUnitTypes(configuration.unitTypes, code).length > 0
+        }
+        controls={
+          <CameraButton
+            icon={Keyboard}
+            label={t('batch.typeIds')}
+            onPress={() => setIsTyping(true)}
+          />
+        }
+        onScan={onCode}
+      />
     );
   }
 

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export default (theme) =>
   StyleSheet.create({
-    camera: { height: '30%', minHeight: theme.spacing(33) },
     typing: {
       gap: theme.spacing(2),
       paddingHorizontal: theme.spacing(4),

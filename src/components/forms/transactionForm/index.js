@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { View } from 'react-native';
 import { getCommonQuantityUnit, getStatusLabel } from '../../../domain';
+import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import ButtonRow from '../../buttons/buttonRow';
@@ -38,6 +39,7 @@ const TransactionForm = ({
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const getErrorText = useErrorText();
+  const isKeyboardCrowding = useIsKeyboardCrowding();
   const controller = useTransactionForm(editor, onSaved);
   const { check, knownUnit, isIdValid, blocks, ruleWarnings } = controller;
   const { form, configuration, cameraPermission, focus, edit } = editor;
@@ -58,7 +60,7 @@ const TransactionForm = ({
         <>
           <FormStatus editor={editor} quantity={check.quantity} quantityUnit={quantityUnit} />
           <ButtonRow weights={[1, 6]}>
-            {secondaryButton}
+            {!isKeyboardCrowding && secondaryButton}
             <SaveButton editor={editor} label={saveLabel} onPress={() => controller.save()} />
           </ButtonRow>
         </>

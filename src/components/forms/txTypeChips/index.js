@@ -1,5 +1,8 @@
+import { useRef } from 'react';
 import { getTransactionIcon } from '../../../constants/icons';
 import { getAllowedTxTypes, switchTxType } from '../../../domain';
+import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
+import { useTheme } from '../../../themes';
 import Chip from '../../buttons/chip';
 import ChipRow from '../../buttons/chipRow';
 
@@ -7,20 +10,34 @@ import ChipRow from '../../buttons/chipRow';
  * The transaction types of the form's location, for the header.
  * @param {{ editor: import('../../../hooks/useFormEditor').FormEditor }} props
  */
-const TxTypeChips = ({ editor: { form, configuration, submission, edit } }) => (
-  <ChipRow role="radiogroup">
-    {getAllowedTxTypes(configuration, form.locationId).map((txType) => (
-      <Chip
-        key={txType.id}
-        role="radio"
-        label={txType.name}
-        icon={getTransactionIcon(txType)}
-        isSelected={txType.id === form.txTypeId}
-        disabled={submission.isBusy}
-        onPress={() => edit((current) => switchTxType(current, configuration, txType.id))}
-      />
-    ))}
-  </ChipRow>
-);
+const TxTypeChips = ({ editor: { form, configuration, submission, edit } }) => {
+  const { spacing } = useTheme();
+  const rowRef = useRef(null);
+  if (useIsKeyboardCrowding()) return null;
+
+  // A restored form's type may be far along the row.
+  const revealChip = ({ nativeEvent }) =>
+    rowRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - spacing(16)),
+      animated: false,
+    });
+
+  return (
+    <ChipRow ref={rowRef} role="radiogroup">
+      {getAllowedTxTypes(configuration, form.locationId).map((txType) => (
+        <Chip
+          key={txType.id}
+          role="radio"
+          label={txType.name}
+          icon={getTransactionIcon(txType)}
+          isSelected={txType.id === form.txTypeId}
+          disabled={submission.isBusy}
+          onLayout={txType.id === form.txTypeId ? revealChip : undefined}
+          onPress={() => edit((current) => switchTxType(current, configuration, txType.id))}
+        />
+      ))}
+    </ChipRow>
+  );
+};
 
 export default TxTypeChips;

@@ -9,8 +9,10 @@ import YesNoField from '../yesNoField';
 import { useErrorText } from './errorText';
 import createStyles from './styles';
 
-// Two number fields share a line where each gets this width.
-const NUMBER_FIELD_WIDTH = 136;
+// Number fields share a line where each gets this width and its label, estimated, does not wrap.
+const MIN_NUMBER_WIDTH = 136;
+const LABEL_CHARACTER_WIDTH = 6.5;
+const LABEL_MARGINS = 32;
 // The decimal keypad has no minus sign.
 const SIGNED_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' });
 
@@ -65,16 +67,22 @@ const FieldsForm = ({
   const quantityKeys = [txType.quantityField, ...(txType.deductionFields ?? [])];
 
   const renderField = (field, index) => {
-    const { key, kind, label } = field;
+    const { key, kind } = field;
     const isQuantity = quantityKeys.includes(key);
     const nextField = txType.fields.slice(index + 1).find(isTypedField);
-    const flexBasis = kind === 'number' ? NUMBER_FIELD_WIDTH * fontScale : '100%';
+    const label =
+      isQuantity && isQuantityPerUnit
+        ? t('capture.fields.perUnit', { label: field.label })
+        : field.label;
+    const labelWidth = label.length * LABEL_CHARACTER_WIDTH + LABEL_MARGINS;
+    const flexBasis =
+      kind === 'number' ? Math.max(MIN_NUMBER_WIDTH, labelWidth) * fontScale : '100%';
 
     return (
       <View key={key} ref={getAnchorRef(`fields.${key}`)} style={[styles.cell, { flexBasis }]}>
         <Field
           field={field}
-          label={isQuantity && isQuantityPerUnit ? t('capture.fields.perUnit', { label }) : label}
+          label={label}
           value={inputs[key] ?? undefined}
           error={getErrorText(errors[key])}
           textProps={{

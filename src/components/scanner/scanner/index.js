@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { parseTicket } from '../../../domain';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
@@ -14,6 +14,8 @@ import { useScanner } from './controller';
 import createStyles from './styles';
 
 const MAX_QUOTED_LENGTH = 40;
+const MIN_COMPACT_HEIGHT = 132;
+const COMPACT_HEIGHT_RATIO = 0.225;
 const acceptAnyCode = () => true;
 
 const CodeChoice = ({ codes, onChoose, onCancel }) => {
@@ -62,6 +64,7 @@ const Scanner = ({
 }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const camera = useCamera();
   const scanner = useScanner({ onScan, isCodeAccepted, isPaused });
   const { choices, notice, isReadingPhoto } = scanner;
@@ -86,10 +89,18 @@ const Scanner = ({
   );
 
   return (
-    <View style={styles.scanner}>
-      <CameraPane camera={camera} controls={controls} onCodes={scanner.handleFrame}>
-        <Viewfinder hint={hint} />
-      </CameraPane>
+    <View style={!isCompact && styles.fill}>
+      <View
+        style={
+          isCompact
+            ? { height: Math.max(MIN_COMPACT_HEIGHT, height * COMPACT_HEIGHT_RATIO) }
+            : styles.fill
+        }
+      >
+        <CameraPane camera={camera} controls={controls} onCodes={scanner.handleFrame}>
+          <Viewfinder hint={hint} />
+        </CameraPane>
+      </View>
       {notice && (
         <Banner
           isFullWidth

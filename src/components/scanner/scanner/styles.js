@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export default (theme) =>
   StyleSheet.create({
-    scanner: { flex: 1 },
+    fill: { flex: 1 },
     buttons: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useStyles, useTheme } from '../../../themes';
 import AppText from '../../text/appText';
 import createStyles from './styles';
@@ -17,14 +17,11 @@ const Viewfinder = ({ hint }) => {
   return (
     <View style={styles.overlay}>
       <View aria-hidden style={styles.marks}>
-        <Svg width="100%" height="100%" viewBox="0 0 204 110">
-          <Path
-            d={CORNERS}
-            fill="none"
-            stroke={colors.accent}
-            strokeWidth={3.5}
-            strokeLinecap="round"
-          />
+        <Svg width="100%" height="100%" viewBox="-2 -2 208 114">
+          <G fill="none" strokeLinecap="round">
+            <Path d={CORNERS} stroke={colors.camera} strokeWidth={7} />
+            <Path d={CORNERS} stroke={colors.accent} strokeWidth={3.5} />
+          </G>
         </Svg>
       </View>
       <AppText variant="caption" color="onCamera" maxFontSizeMultiplier={1.3} style={styles.hint}>

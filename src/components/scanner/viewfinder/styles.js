@@ -10,7 +10,7 @@ export default (theme) =>
       padding: theme.spacing(3),
       pointerEvents: 'none',
     },
-    marks: { flexShrink: 1, width: '56%', aspectRatio: 204 / 110 },
+    marks: { flexShrink: 1, width: '56%', aspectRatio: 208 / 114 },
     hint: {
       overflow: 'hidden',
       paddingHorizontal: theme.spacing(3),

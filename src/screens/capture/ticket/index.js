@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import QrCode from 'react-native-qrcode-svg';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/button';
+import Card from '../../../components/cards/card';
 import EmptyState from '../../../components/feedback/emptyState';
 import Header from '../../../components/headers/header';
 import Screen from '../../../components/layout/screen';
@@ -62,11 +63,11 @@ const Ticket = ({ row, onBack }) => {
       <AppText color="mutedText" style={styles.instructions}>
         {t('capture.ticket.instructions')}
       </AppText>
-      <View>
+      <Card style={styles.details}>
         {details.map(({ label, value }) => (
           <DetailRow key={label} label={label} value={value} />
         ))}
-      </View>
+      </Card>
     </Screen>
   );
 };

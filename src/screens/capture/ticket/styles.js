@@ -11,5 +11,6 @@ export default (theme) =>
       borderRadius: theme.radii.card,
       backgroundColor: theme.colors.paper,
     },
+    details: { gap: theme.spacing(2) },
     instructions: { textAlign: 'center' },
   });

@@ -1,0 +1,50 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { selectQueueCounts, syncNow } from '../../../src/redux';
+import { openTab, pressButton, typeText } from '../renderApp';
+import { fillLoadOut, openCapture, readTransactions, saveForm } from './captureActions';
+
+const openFailedItem = async () => {
+  const app = await openCapture();
+  await fillLoadOut('TL-10001');
+  await saveForm();
+  const [original] = await readTransactions(app.store);
+  app.server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'gross is not valid' });
+  app.server.isOffline = false;
+  await act(() => app.store.dispatch(syncNow()));
+
+  await openTab('Queue');
+  await pressButton(/TL-10001/);
+  await pressButton(/^Edit/);
+  await screen.findByDisplayValue('34.62');
+  return { ...app, original };
+};
+
+test('an edited item is pending under a new ID, with its time, position and photo', async () => {
+  const { store, original } = await openFailedItem();
+  await typeText('Gross weight', '33');
+  await pressButton('Save changes');
+  await waitFor(() =>
+    expect(selectQueueCounts(store.getState())).toMatchObject({ pending: 1, failed: 0 }),
+  );
+
+  const [edited] = await readTransactions(store);
+  expect(edited).toEqual({ ...original, id: edited.id, values: { gross: 33, tare: 13.1 } });
+  expect(edited.id).not.toBe(original.id);
+});
+
+test('saving returns to the Queue', async () => {
+  await openFailedItem();
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('button', { name: /TL-10001.*Pending/ })).toBeOnTheScreen();
+});
+
+test('leaving with changes asks first, and the item stays as it was', async () => {
+  const { store, original } = await openFailedItem();
+  await typeText('Gross weight', '33');
+  await pressButton('Back');
+  await pressButton('Discard changes');
+
+  await waitFor(() => expect(screen.queryByDisplayValue('33')).toBeNull());
+  expect(await readTransactions(store)).toEqual([original]);
+});

@@ -1,0 +1,58 @@
+import { createGpsTracker, FIX_TIMEOUT_MS, MAX_FIX_AGE_MS } from '../../../src/hooks/gpsTracker';
+
+const createTracker = () => {
+  const watches = [];
+  const location = {
+    watchPosition: (onFix, onError) => {
+      const watch = { onFix, onError, isRunning: true };
+      watches.push(watch);
+      return () => {
+        watch.isRunning = false;
+      };
+    },
+  };
+  const tracker = createGpsTracker({ location, clock: { now: () => Date.now() } });
+  return { tracker, watches, listRunning: () => watches.map(({ isRunning }) => isRunning) };
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test('holders share one watch, which stops with the last of them', () => {
+  const { tracker, listRunning } = createTracker();
+  const releaseFirst = tracker.holdWatch();
+  const releaseSecond = tracker.holdWatch();
+
+  releaseFirst();
+  expect(listRunning()).toEqual([true]);
+  releaseSecond();
+  expect(listRunning()).toEqual([false]);
+});
+
+test('a fix that is not renewed expires and starts a new search', () => {
+  const { tracker, watches } = createTracker();
+  tracker.holdWatch();
+  watches[0].onFix({ lat: 45, lng: -73, accuracyM: 5, timestamp: Date.now() });
+
+  jest.advanceTimersByTime(MAX_FIX_AGE_MS);
+
+  expect(tracker.getState()).toEqual({ status: 'searching', fix: null });
+});
+
+test('after the timeout, waitForFix answers null at once', async () => {
+  const { tracker } = createTracker();
+  tracker.holdWatch();
+  jest.advanceTimersByTime(FIX_TIMEOUT_MS);
+
+  await expect(tracker.waitForFix()).resolves.toBeNull();
+});
+
+test('a failed watch is replaced', () => {
+  const { tracker, watches, listRunning } = createTracker();
+  tracker.holdWatch();
+  watches[0].onError();
+
+  jest.advanceTimersByTime(FIX_TIMEOUT_MS);
+
+  expect(listRunning()).toEqual([false, true]);
+});
