@@ -74,7 +74,7 @@ export const takePhoto = async () => {
   await pressButton('Add a photo');
   await waitForCamera();
   await pressButton('Take the photo');
-  await waitFor(() => expect(screen.queryByLabelText('Take the photo')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Take the photo')).not.toBeOnTheScreen());
 };
 
 /**

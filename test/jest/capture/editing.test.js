@@ -45,6 +45,6 @@ test('leaving with changes asks first, and the item stays as it was', async () =
   await pressButton('Back');
   await pressButton('Discard changes');
 
-  await waitFor(() => expect(screen.queryByDisplayValue('33')).toBeNull());
+  await waitFor(() => expect(screen.queryByDisplayValue('33')).not.toBeOnTheScreen());
   expect(await readTransactions(store)).toEqual([original]);
 });

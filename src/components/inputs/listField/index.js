@@ -53,7 +53,8 @@ const ListField = ({ label, options, value = '', error, onChange }) => {
             inputWeb: styles.invisible,
           }}
           touchableWrapperProps={{
-            role: 'button',
+            // TouchableOpacity does not forward `role`.
+            accessibilityRole: 'button',
             'aria-label': value ? `${label}, ${value}` : label,
             style: styles.fill,
           }}

@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { showToast } from '../../../components/feedback/toast';
 import { useServices } from '../../../context/services';
 import { encodeTicket, findById } from '../../../domain';
 import { selectConfigurationVersion } from '../../../redux';
 import { useTranslation } from '../../../translations';
+import { createQrDrawing } from './qrDrawing';
 import { createTicketHtml } from './ticketHtml';
 
 /**
- * Returns the QR text and readable details of a dispatch's ticket, and prints them.
+ * Returns the QR code and readable details of a dispatch's ticket, and prints them.
  * @param {object} row The queue row of the dispatch.
  */
 export const useTicket = (row) => {
@@ -20,6 +21,7 @@ export const useTicket = (row) => {
   );
 
   const code = encodeTicket(row);
+  const qrDrawing = useMemo(() => createQrDrawing(code), [code]);
   const unitType = findById(unitTypes, row.unitTypeId);
   const details = [
     { label: t('capture.ticket.project'), value: project.name },
@@ -44,7 +46,7 @@ export const useTicket = (row) => {
     try {
       const title = t('capture.ticket.title');
       await printer.printHtml(
-        await createTicketHtml({ title, unitId: row.unitId, code, language, details }),
+        createTicketHtml({ title, unitId: row.unitId, qrDrawing, language, details }),
       );
     } catch {
       showToast({ tone: 'danger', title: t('capture.ticket.printFailed') });
@@ -53,5 +55,5 @@ export const useTicket = (row) => {
     }
   };
 
-  return { code, details, isPrinting, printTicket };
+  return { qrDrawing, details, isPrinting, printTicket };
 };

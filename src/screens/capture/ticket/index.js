@@ -1,7 +1,7 @@
 import Printer from 'lucide-react-native/icons/printer';
-import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import { useWindowDimensions, View } from 'react-native';
-import QrCode from 'react-native-qrcode-svg';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/button';
 import Card from '../../../components/cards/card';
@@ -17,14 +17,11 @@ import { useTranslation } from '../../../translations';
 import { useTicket } from './controller';
 import createStyles from './styles';
 
-const MAX_CODE_SIZE = 264;
-
 const Ticket = ({ row, onBack }) => {
   const styles = useStyles(createStyles);
-  const { colors, spacing } = useTheme();
+  const { colors } = useTheme();
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
-  const { code, details, isPrinting, printTicket } = useTicket(row);
+  const { qrDrawing, details, isPrinting, printTicket } = useTicket(row);
   useKeepAwake();
 
   return (
@@ -53,12 +50,9 @@ const Ticket = ({ row, onBack }) => {
         aria-label={t('capture.ticket.codeLabel', { unitId: row.unitId })}
         style={styles.paper}
       >
-        <QrCode
-          value={code}
-          size={Math.min(MAX_CODE_SIZE, width - spacing(21))}
-          color={colors.ink}
-          backgroundColor={colors.paper}
-        />
+        <Svg width="100%" height="100%" viewBox={qrDrawing.viewBox}>
+          <Path d={qrDrawing.path} fill={colors.ink} />
+        </Svg>
       </View>
       <AppText color="mutedText" style={styles.instructions}>
         {t('capture.ticket.instructions')}
@@ -85,7 +79,7 @@ const TicketScreen = ({ route, navigation }) => {
   return (
     <Screen header={<Header title={t('capture.ticket.title')} onBack={goBack} />}>
       <EmptyState
-        icon={QrCodeIcon}
+        icon={QrCode}
         title={t('capture.ticket.unavailable')}
         message={t('capture.ticket.unavailableMessage')}
         actionLabel={t('common.back')}

@@ -2,10 +2,13 @@ import { StyleSheet } from 'react-native';
 
 export default (theme) =>
   StyleSheet.create({
-    // The padding is the code's quiet zone, which must stay light in dark mode.
+    // A scanner needs a light ground, in dark mode too.
     paper: {
       alignSelf: 'center',
-      padding: theme.spacing(6),
+      width: '100%',
+      maxWidth: theme.spacing(78),
+      aspectRatio: 1,
+      padding: theme.spacing(1),
       borderWidth: 1,
       borderColor: theme.colors.divider,
       borderRadius: theme.radii.card,

@@ -1,19 +1,14 @@
-import QRCode from 'qrcode';
-
-// The quiet zone that the QR specification requires.
-const MARGIN_MODULE_COUNT = 4;
-
 const escapeHtml = (text) =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /**
  * Returns a printable page for a ticket, narrow enough for an 80 mm receipt printer.
- * @param {{ title: string, unitId: string, code: string, language: string,
+ * @param {{ title: string, unitId: string, language: string,
+ *   qrDrawing: { viewBox: string, path: string },
  *   details: { label: string, value: string }[] }} ticket
- * @returns {Promise<string>}
+ * @returns {string}
  */
-export const createTicketHtml = async ({ title, unitId, code, language, details }) => {
-  const svg = await QRCode.toString(code, { type: 'svg', margin: MARGIN_MODULE_COUNT });
+export const createTicketHtml = ({ title, unitId, qrDrawing, language, details }) => {
   const rows = details.map(
     ({ label, value }) => `<tr><th>${escapeHtml(label)}</th><td>${escapeHtml(value)}</td></tr>`,
   );
@@ -32,7 +27,7 @@ export const createTicketHtml = async ({ title, unitId, code, language, details 
 </style>
 <p>${escapeHtml(title)}</p>
 <h1>${escapeHtml(unitId)}</h1>
-${svg}
+<svg viewBox="${qrDrawing.viewBox}" shape-rendering="crispEdges"><path d="${qrDrawing.path}"/></svg>
 <table>${rows.join('')}</table>
 </html>`;
 };
