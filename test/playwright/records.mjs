@@ -7,7 +7,7 @@ export const PROJECT_PATH = `/admin/projects/${soilConfiguration.project.id}`;
 
 /**
  * Posts a Load out that the server rejects, because its photo was never uploaded.
- * @param {{ createClient: Function }} server
+ * @param {{ createClient: (username: string) => Promise<object> }} server
  * @param {string} unitId
  */
 export const postRejectedLoadOut = async (server, unitId) => {
