@@ -67,7 +67,8 @@ export const createDateFormatters = (locale, t) => {
     const format = new Intl.DateTimeFormat(locale, options);
     return (date) => replaceNarrowSpaces(format.format(new Date(date)));
   };
-  const formatTime = createFormatter({ timeStyle: 'short' });
+  const formatClockTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
+  const formatTime = (date) => formatClockTime(date).replace(/ /g, NO_BREAK_SPACE);
   const formatDate = createFormatter({ day: 'numeric', month: 'short' });
   const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });

@@ -41,15 +41,10 @@ test('sign-in', async ({ openPhone }) => {
 });
 
 test('locations', async ({ openPhone }) => {
-  const { page, setControls, chooseLocation } = await openPhone({ username: 'm.roy@canal' });
+  const { page, chooseLocation } = await openPhone({ username: 'm.roy@canal' });
   await expect(page.getByText('You are here')).toBeVisible();
   await savePhoneScreenshots(page, 'locations');
 
-  await setControls({ locationPermission: 'blocked' });
-  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await savePhoneScreenshots(page, 'locations-denied');
-
-  await setControls({ locationPermission: 'granted' });
   await page.getByRole('textbox', { name: 'Search locations' }).fill('Quarry');
   await savePhoneScreenshots(page, 'locations-no-match');
 
@@ -58,6 +53,14 @@ test('locations', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Change location' }).click();
   await page.getByRole('button', { name: locations.riversideYard.name }).click();
   await savePhoneScreenshots(page, 'locations-confirm');
+});
+
+test('locations without the permission', async ({ openPhone }) => {
+  const { page, setControls, signIn } = await openPhone();
+  await setControls({ locationPermission: 'blocked' });
+  await signIn('m.roy@canal');
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await savePhoneScreenshots(page, 'locations-denied');
 });
 
 test('locations with long names', async ({ openPhone }) => {
@@ -105,6 +108,17 @@ test('session expiry', async ({ openPhone }) => {
   await advanceClock(page, 15);
   await expect(page.getByText('Sign in again')).toBeVisible();
   await savePhoneScreenshots(page, 'session-expired');
+});
+
+test('error boundary', async ({ openPhone }) => {
+  const { page, signIn, chooseLocation } = await openPhone();
+  // React throws when Settings renders an object as text.
+  await overrideSignIn(page, (body) => ({ ...body, user: { ...body.user, displayName: {} } }));
+  await signIn('m.roy@canal');
+  await chooseLocation(locations.northPit);
+  await openTab(page, 'Settings');
+  await expect(page.getByText('This screen stopped working')).toBeVisible();
+  await savePhoneScreenshots(page, 'error-boundary');
 });
 
 test('unreadable store', async ({ openPhone }) => {

@@ -22,6 +22,26 @@ test('empty queue', async ({ openPhone }) => {
   await savePhoneScreenshots(page, 'queue-empty');
 });
 
+test('corrupt item', async ({ openPhone }) => {
+  const { page, setControls } = await openPhone(SUPERVISOR);
+  await setControls({ isOnline: false });
+  await recordLoadOut(page, { unitId: 'TL-31390' });
+  await page.evaluate(async () => {
+    const { storage } = window.device;
+    const itemKey = (await storage.getAllKeys()).find((key) => key.includes('/items/'));
+    await storage.setMany({ [itemKey]: 'AAAA' });
+  });
+  await setControls({ isOnline: true });
+  await openTab(page, 'Queue');
+  const toast = page.getByText('1 record could not be sent');
+  await expect(toast).toBeVisible();
+  await expect(toast).toBeHidden();
+  await savePhoneScreenshots(page, 'queue-damaged');
+
+  await getQueueRow(page, 'TL-31390').click();
+  await savePhoneScreenshots(page, 'queue-item-damaged');
+});
+
 test('queue', async ({ openPhone }) => {
   const { page, setControls } = await openPhone(SUPERVISOR);
   await page.route('**/api/transactions', (route) =>

@@ -2,7 +2,6 @@ export default {
   removedLocation: 'Removed location',
   removedType: 'Removed type',
   route: '%{origin} to %{destination}',
-  coordinates: '%{lat}, %{lng}',
   gpsAccuracy: 'GPS ±%{accuracy}',
   map: {
     north: 'N',

@@ -2,7 +2,6 @@ export default {
   removedLocation: 'Site supprimé',
   removedType: 'Type supprimé',
   route: '%{origin} vers %{destination}',
-  coordinates: '%{lat} ; %{lng}',
   gpsAccuracy: 'GPS ±%{accuracy}',
   map: {
     north: 'N',

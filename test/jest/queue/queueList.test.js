@@ -115,6 +115,18 @@ test('failed items come first, then the others by day, newest first', async () =
   ]);
 });
 
+test('the day headings change when the app returns to the foreground on the next day', async () => {
+  const { device } = await openQueue({
+    isOnline: false,
+    prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001'),
+  });
+
+  device.clockOffsetMs = DAY_MS;
+  await act(async () => device.isForeground.set(true));
+
+  expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+});
+
 test.each([
   ['Sent', 'TL-10001'],
   ['Failed', 'TL-10002'],

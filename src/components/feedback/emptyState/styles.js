@@ -7,7 +7,7 @@ export default (theme) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: theme.spacing(2),
-      padding: theme.spacing(8),
+      padding: theme.spacing(6),
     },
     title: { marginTop: theme.spacing(3), textAlign: 'center' },
     message: { textAlign: 'center' },

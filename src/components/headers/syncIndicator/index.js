@@ -18,11 +18,11 @@ const APPEARANCES = {
 };
 
 const selectIndicatorState = (state) => {
-  const { isSyncing, lastResult } = selectSync(state);
+  const { progress, lastResult } = selectSync(state);
+  if (progress) return 'syncing';
   // A captive portal or a stopped server is offline too, whatever the system reports.
   if (!selectIsOnline(state) || lastResult?.errorCode === 'offline') return 'offline';
-  if (selectQueueCounts(state).unsent === 0) return 'synced';
-  return isSyncing ? 'syncing' : 'unsent';
+  return selectQueueCounts(state).unsent > 0 ? 'unsent' : 'synced';
 };
 
 /** The connection and sync state, for the right side of a header. */

@@ -11,13 +11,19 @@ const PositionRow = ({ transaction: { lat, lng, gpsAccuracyM } }) => {
   const { t, formatDistance, formatNumber } = useTranslation();
   const describePosition = () => {
     if (typeof lat !== 'number') return t('queue.item.noPosition');
-    return t(typeof gpsAccuracyM === 'number' ? 'queue.item.position' : 'units.coordinates', {
+    return t('queue.item.position', {
       lat: formatNumber(lat, COORDINATE_FORMAT),
       lng: formatNumber(lng, COORDINATE_FORMAT),
-      accuracy: formatDistance(gpsAccuracyM),
     });
   };
-  return <DetailRow label={t('queue.item.gps')} value={describePosition()} />;
+  return (
+    <>
+      <DetailRow label={t('queue.item.gps')} value={describePosition()} />
+      {typeof gpsAccuracyM === 'number' && (
+        <DetailRow label={t('queue.item.accuracy')} value={`±${formatDistance(gpsAccuracyM)}`} />
+      )}
+    </>
+  );
 };
 
 export default PositionRow;

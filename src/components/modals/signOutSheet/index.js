@@ -61,7 +61,7 @@ const SignOutSheet = ({ onClose }) => {
               onPress={() => dispatch(syncNow())}
             />
           )}
-          {pendingCount > 0 && syncErrorCode && (
+          {pendingCount > 0 && !isSyncing && syncErrorCode && (
             <AppText color="mutedText">{translateError({ code: syncErrorCode })}</AppText>
           )}
           <TextField

@@ -24,6 +24,7 @@ const SignInScreen = () => {
   const { t } = useTranslation();
   const { deviceInfo } = useServices();
   const controller = useSignInController();
+  const scrollView = useRef(null);
   const passwordInput = useRef(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -36,16 +37,10 @@ const SignInScreen = () => {
     <Screen
       isScrollable
       isPadded={false}
+      scrollRef={scrollView}
       footerStyle={styles.footer}
       footer={
         <>
-          {controller.errorMessage && (
-            <Banner
-              tone="danger"
-              icon={controller.isOffline ? WifiOff : undefined}
-              message={controller.errorMessage}
-            />
-          )}
           <Button label={t('auth.signIn')} isLoading={controller.isSigningIn} onPress={submit} />
           <View style={styles.version}>
             <AppText variant="caption" color="mutedText">
@@ -116,6 +111,15 @@ const SignInScreen = () => {
           onChangeText={controller.setPassword}
           onSubmitEditing={submit}
         />
+        {controller.errorMessage && (
+          <View onLayout={() => scrollView.current.scrollToEnd()}>
+            <Banner
+              tone="danger"
+              icon={controller.isOffline ? WifiOff : undefined}
+              message={controller.errorMessage}
+            />
+          </View>
+        )}
       </View>
       {controller.isChangingServer && (
         <ServerSheet onClose={() => controller.setIsChangingServer(false)} />

@@ -72,7 +72,6 @@ const QueueItem = ({ row, onBack }) => {
     >
       {isFailed && <FailureBanner syncError={row.syncError} />}
       {row.syncState === 'pending' && <Banner message={t('queue.item.pending')} />}
-      {!item && !error && <SkeletonList rowCount={3} />}
       {error && error.code !== row.syncError?.code && (
         <Banner
           tone="danger"
@@ -81,7 +80,10 @@ const QueueItem = ({ row, onBack }) => {
           onAction={controller.load}
         />
       )}
-      {item && <ItemDetails item={item} configuration={configuration} />}
+      {row.capturedAt !== null && (
+        <ItemDetails row={row} item={item} configuration={configuration} />
+      )}
+      {!item && !error && <SkeletonList rowCount={3} />}
       {txType?.offersTicket && !isFailed && (
         <Button
           label={t('queue.item.showTicket')}

@@ -8,18 +8,19 @@ import { findById } from '../../../domain';
 import { useTranslation } from '../../../translations';
 
 /**
- * The warnings, values, place, time and photos of a queue item.
- * @param {{ item: { transaction: object, warnings: object[], photos: object[] },
- *   configuration?: object }} props `configuration` is absent once the user has left the project.
+ * The warnings, location, time, values and photos of a queue item. While `item` is loading or
+ * corrupt, it shows what the index row holds.
+ * @param {{ row: { capturedAt: string, locationId: string },
+ *   item: { transaction: object, warnings: object[], photos: object[] } | null,
+ *   configuration: object | null }} props `configuration` is null once the user has left the project.
  */
-const ItemDetails = ({ item: { transaction, warnings, photos }, configuration }) => {
+const ItemDetails = ({ row, item, configuration }) => {
   const { t, formatFullDate, formatTime } = useTranslation();
-  const { capturedAt } = transaction;
-  const location = findById(configuration?.locations ?? [], transaction.locationId);
+  const location = findById(configuration?.locations ?? [], row.locationId);
 
   return (
     <>
-      {warnings.map(({ kind, ruleId, message }) => (
+      {item?.warnings.map(({ kind, ruleId, message }) => (
         <Banner
           key={ruleId ?? kind}
           tone="warning"
@@ -30,14 +31,16 @@ const ItemDetails = ({ item: { transaction, warnings, photos }, configuration })
         {location && <DetailRow label={t('queue.item.location')} value={location.name} />}
         <DetailRow
           label={t('queue.item.time')}
-          value={`${formatFullDate(capturedAt)}, ${formatTime(capturedAt)}`}
+          value={`${formatFullDate(row.capturedAt)}, ${formatTime(row.capturedAt)}`}
         />
-        <PositionRow transaction={transaction} />
-        {configuration && (
-          <TransactionValues configuration={configuration} transaction={transaction} />
+        {item && <PositionRow transaction={item.transaction} />}
+        {item && configuration && (
+          <TransactionValues configuration={configuration} transaction={item.transaction} />
         )}
       </Card>
-      {photos.length > 0 && <PhotoStrip photoIds={photos.map(({ id }) => id)} size={88} />}
+      {item?.photos.length > 0 && (
+        <PhotoStrip photoIds={item.photos.map(({ id }) => id)} size={88} />
+      )}
     </>
   );
 };

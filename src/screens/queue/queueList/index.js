@@ -12,7 +12,7 @@ import SearchInput from '../../../components/inputs/searchInput';
 import Screen from '../../../components/layout/screen';
 import ListRow from '../../../components/lists/listRow';
 import SectionBand from '../../../components/lists/sectionBand';
-import { useServices } from '../../../context/services';
+import { useTodayStart } from '../../../hooks/useTodayStart';
 import { useTranslation } from '../../../translations';
 import { useQueueController } from './controller';
 import CountFilters from './countFilters';
@@ -62,7 +62,7 @@ const EmptyQueue = ({ controller: { unitIdQuery, isQueueEmpty, filter, ...action
 /** The transactions on this device, with their sync state. */
 const QueueScreen = () => {
   const { t, formatDay } = useTranslation();
-  const { clock } = useServices();
+  const todayStart = useTodayStart();
   const controller = useQueueController();
   const { items, unitIdQuery, openItem } = controller;
 
@@ -70,9 +70,9 @@ const QueueScreen = () => {
     ({ item }) => {
       if (item.type === 'row') return <QueueRow row={item.row} onPress={openItem} />;
       if (item.type === 'failedHeading') return <SectionBand title={t('queue.needsAttention')} />;
-      return <SectionBand title={formatDay(item.dayStart, clock.now())} />;
+      return <SectionBand title={formatDay(item.dayStart, todayStart)} />;
     },
-    [clock, formatDay, openItem, t],
+    [formatDay, openItem, t, todayStart],
   );
 
   return (

@@ -1,10 +1,9 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/buttons/button';
 import ProgressBar from '../../../components/feedback/progressBar';
 import AppText from '../../../components/text/appText';
-import { useServices } from '../../../context/services';
+import { useTodayStart } from '../../../hooks/useTodayStart';
 import { selectIsOnline, selectQueueCounts, selectSync, syncNow } from '../../../redux';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
@@ -14,16 +13,19 @@ import createStyles from './styles';
 const SyncPanel = () => {
   const styles = useStyles(createStyles);
   const { t, formatDateTime, formatTime } = useTranslation();
-  const { clock } = useServices();
+  const todayStart = useTodayStart();
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const counts = useSelector(selectQueueCounts);
   const { isSyncing, progress, lastSyncAt } = useSelector(selectSync);
 
+  // The progress stays complete while the rest of the sync downloads.
+  const isUploading = progress !== null && progress.doneCount < progress.totalCount;
+
   const describeStatus = () => {
-    if (progress) {
+    if (isUploading) {
       const { doneCount, totalCount } = progress;
-      return t('queue.sending', { position: Math.min(doneCount + 1, totalCount), totalCount });
+      return t('queue.sending', { position: doneCount + 1, totalCount });
     }
     if (!isOnline) return counts.pending > 0 ? t('queue.offlineWithPending') : t('queue.offline');
     if (counts.pending > 0) return t('queue.waiting', { count: counts.pending });
@@ -31,7 +33,7 @@ const SyncPanel = () => {
   };
   const describeLastSync = () => {
     if (lastSyncAt === null) return t('queue.neverSynced');
-    const formatSyncTime = isSameDay(lastSyncAt, clock.now()) ? formatTime : formatDateTime;
+    const formatSyncTime = lastSyncAt >= todayStart ? formatTime : formatDateTime;
     return t('queue.lastSync', { time: formatSyncTime(lastSyncAt) });
   };
 
@@ -50,7 +52,7 @@ const SyncPanel = () => {
           </AppText>
         ))}
       </View>
-      {progress && (
+      {isUploading && (
         <ProgressBar label={describeStatus()} fraction={progress.doneCount / progress.totalCount} />
       )}
       {isOnline && (
