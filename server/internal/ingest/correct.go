@@ -7,7 +7,6 @@ import (
 	"reflect"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"lodeline/internal/model"
 	"lodeline/internal/rules"
@@ -38,7 +37,7 @@ func normalizeCorrection(correction *model.Correction) error {
 		return model.NewInvalidError(CodeInvalidCorrection, "The correction needs an id.")
 	case correction.Reason == "":
 		return model.NewInvalidError(CodeReasonRequired, "Give a reason for the correction.")
-	case !utf8.ValidString(correction.Reason) || utf8.RuneCountInString(correction.Reason) > model.MaxTextLength:
+	case !rules.IsValidText(correction.Reason):
 		return model.NewInvalidError(CodeInvalidCorrection, "The reason must be text of at most %d characters.", model.MaxTextLength)
 	case correction.Kind == model.CorrectionVoid:
 		correction.Values = nil

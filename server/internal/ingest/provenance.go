@@ -12,10 +12,11 @@ import (
 // TraceProvenance computes where a unit's material came from and where it went. It performs no
 // access check, and returns model.ErrNotFound for an unknown unit.
 func (s *Service) TraceProvenance(ctx context.Context, tenantID model.ID, key model.UnitKey) (model.Provenance, error) {
-	transactions, err := s.store.ListChain(ctx, tenantID, key)
+	chains, err := s.store.ListFlowChains(ctx, tenantID, []model.UnitKey{key})
 	if err != nil {
 		return model.Provenance{}, err
 	}
+	transactions := chains[key]
 	if len(transactions) == 0 {
 		return model.Provenance{}, model.ErrNotFound
 	}
@@ -62,7 +63,7 @@ func (s *Service) loadNetwork(
 				}
 			}
 		}
-		loaded, err := s.store.ListChains(ctx, tenantID, model.BuildUnitKeys(start.ProjectID, neighborIDs))
+		loaded, err := s.store.ListFlowChains(ctx, tenantID, model.BuildUnitKeys(start.ProjectID, neighborIDs))
 		if err != nil {
 			return chain.Network{}, err
 		}

@@ -56,9 +56,9 @@ func findShapeProblem(capture *model.Capture) string {
 		return "gpsAccuracyM must not be negative"
 	case len(capture.PhotoIDs) > model.MaxPhotoCount || len(distinctPhotoIDs) != len(capture.PhotoIDs):
 		return "photoIds must hold at most 5 IDs, each once"
-	case len(capture.RuleWarnings) > maxRuleWarningCount || slices.ContainsFunc(capture.RuleWarnings, isTooLong):
+	case len(capture.RuleWarnings) > maxRuleWarningCount || slices.ContainsFunc(capture.RuleWarnings, func(text string) bool { return !IsValidText(text) }):
 		return "ruleWarnings must hold at most 100 texts of at most 2000 characters"
-	case isTooLong(capture.OverrideReason):
+	case !IsValidText(capture.OverrideReason):
 		return "overrideReason must have at most 2000 characters"
 	default:
 		return ""

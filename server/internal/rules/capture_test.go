@@ -94,6 +94,7 @@ func TestValuesThatTheFormWouldRefuseAreRefused(t *testing.T) {
 		"huge exponent":               setValue("gross", json.Number("1e999999999")),
 		"unknown key":                 setValue("color", "red"),
 		"text that is too long":       setValue("plate", strings.Repeat("a", model.MaxTextLength+1)),
+		"text that is not UTF-8":      setValue("plate", "\xff"),
 		"unlisted option":             setValue("soilClass", "Z"),
 		"text in a yes/no field":      setValue("isCovered", "yes"),
 		"signature without a name":    setSignature(" ", 1, 1),

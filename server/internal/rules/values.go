@@ -92,7 +92,7 @@ func validateField(field *model.Field, values model.Values) error {
 	case model.FieldNumber:
 		return validateNumber(field, value)
 	case model.FieldText:
-		if text, ok := value.(string); !ok || isTooLong(text) {
+		if text, ok := value.(string); !ok || !IsValidText(text) {
 			return fmt.Errorf("must be text of at most %d characters", model.MaxTextLength)
 		}
 	case model.FieldList:
@@ -129,7 +129,7 @@ func validateNumber(field *model.Field, value any) error {
 }
 
 func isValidSignature(signature model.Signature) bool {
-	if strings.TrimSpace(signature.SignerName) == "" || isTooLong(signature.SignerName) {
+	if strings.TrimSpace(signature.SignerName) == "" || !IsValidText(signature.SignerName) {
 		return false
 	}
 	pointCount := 0
@@ -148,6 +148,7 @@ func isValidSignature(signature model.Signature) bool {
 	return pointCount > 0 && pointCount <= model.MaxSignaturePoints
 }
 
-func isTooLong(text string) bool {
-	return utf8.RuneCountInString(text) > model.MaxTextLength
+// IsValidText reports whether text is UTF-8 of at most model.MaxTextLength characters.
+func IsValidText(text string) bool {
+	return utf8.ValidString(text) && utf8.RuneCountInString(text) <= model.MaxTextLength
 }

@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"encoding/json"
 	"maps"
 	"slices"
 	"strings"
@@ -22,23 +23,29 @@ func (s *Store) ListChain(ctx context.Context, tenantID model.ID, key model.Unit
 
 // ListChains returns the transactions of distinct units without an access check.
 func (s *Store) ListChains(ctx context.Context, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
-	return selectChains(ctx, s.db, tenantID, keys)
+	return selectChains(ctx, s.db, transactionColumns, tenantID, keys)
+}
+
+// ListFlowChains is ListChains with only the fields that provenance reads.
+func (s *Store) ListFlowChains(ctx context.Context, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
+	return selectChains(ctx, s.db, `id, project_id, config_version, location_id, unit_id, unit_type_id, stockpile_unit_id,
+		previous_transaction_id, tx_kind, effective_at, quantity, quantity_unit, is_voided`, tenantID, keys)
 }
 
 // ListChains returns the transactions of distinct locked units.
 func (w *ChainWriter) ListChains(ctx context.Context, keys []model.UnitKey) (Chains, error) {
-	return selectChains(ctx, w.tx, w.tenantID, keys)
+	return selectChains(ctx, w.tx, transactionColumns, w.tenantID, keys)
 }
 
-func selectChains(ctx context.Context, queryer sqlx.QueryerContext, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
+func selectChains(ctx context.Context, queryer sqlx.QueryerContext, columns string, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
 	own, err := selectByUnits[*model.Transaction](ctx, queryer, `
-		SELECT `+transactionColumns+` FROM transactions FORCE INDEX (transactions_by_unit)
+		SELECT `+columns+` FROM transactions FORCE INDEX (transactions_by_unit)
 		WHERE tenant_id = ? AND project_id = ? AND unit_id IN (?)`, tenantID, keys)
 	if err != nil {
 		return nil, wrapError("list transactions of units", err)
 	}
 	flows, err := selectByUnits[*model.Transaction](ctx, queryer, `
-		SELECT `+transactionColumns+` FROM transactions FORCE INDEX (transactions_by_stockpile)
+		SELECT `+columns+` FROM transactions FORCE INDEX (transactions_by_stockpile)
 		WHERE tenant_id = ? AND project_id = ? AND stockpile_unit_id IN (?)`, tenantID, keys)
 	if err != nil {
 		return nil, wrapError("list transactions of stockpiles", err)
@@ -112,13 +119,17 @@ func (w *ChainWriter) InsertTransactions(ctx context.Context, transactions []*mo
 	return insertRows(ctx, w.tx, "transaction_photos", "tenant_id, photo_id, transaction_id", "", photoRows)
 }
 
-// buildSearchText returns the text values and signer names, one per line.
+// buildSearchText returns the texts, numbers and signer names, one per line.
 func buildSearchText(values model.Values) string {
 	var lines []string
 	for _, key := range slices.Sorted(maps.Keys(values)) {
-		if text, ok := values[key].(string); ok {
-			lines = append(lines, text)
-		} else if signature, ok := values.GetSignature(key); ok {
+		switch value := values[key].(type) {
+		case string:
+			lines = append(lines, value)
+		case json.Number:
+			lines = append(lines, value.String())
+		case map[string]any:
+			signature, _ := values.GetSignature(key)
 			lines = append(lines, signature.SignerName)
 		}
 	}
