@@ -25,9 +25,9 @@ var importAttributes = []importer.Attribute{importer.Name, importer.Latitude, im
 type locationImport struct {
 	Kinds, Sheets, HeaderRows, Columns []option
 	// Imported and Skipped are the leading rows of the result.
-	Imported                    []importedRow
-	Skipped                     []importer.Entry
-	ImportedCount, SkippedCount int
+	Imported                                  []importedRow
+	Skipped                                   []importer.Entry
+	ImportedCount, SkippedCount, RenamedCount int
 	// isReviewed is whether the submitted form showed a preview of this file, sheet and header.
 	isReviewed bool
 }
@@ -158,8 +158,13 @@ func (i *locationImport) setOptions(sheet importer.Sheet, headerRowNumber int) {
 func (i *locationImport) setResult(result importer.Result) {
 	i.ImportedCount, i.SkippedCount = len(result.Imported), len(result.Skipped)
 	i.Skipped = result.Skipped[:min(i.SkippedCount, maxSkippedRowCount)]
-	i.Imported = nil
-	for _, entry := range result.Imported[:min(i.ImportedCount, previewRowCount)] {
-		i.Imported = append(i.Imported, importedRow{entry, projects.LocationKinds.GetText(entry.Location.Kind)})
+	i.Imported, i.RenamedCount = nil, 0
+	for index, entry := range result.Imported {
+		if index < previewRowCount {
+			i.Imported = append(i.Imported, importedRow{entry, projects.LocationKinds.GetText(entry.Location.Kind)})
+		}
+		if entry.IsRenamed {
+			i.RenamedCount++
+		}
 	}
 }

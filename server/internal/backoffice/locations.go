@@ -93,9 +93,7 @@ func fillLocation(e *editing, location *model.Location) {
 	}
 	f.setValue("radius", location.RadiusM)
 	f.setValue("txTypeIDs", location.AllowedTxTypeIDs)
-	f.setValue("hasOwnTxTypes", !slices.Equal(
-		slices.SortedFunc(slices.Values(location.AllowedTxTypeIDs), model.CompareIDs),
-		slices.SortedFunc(slices.Values(projects.ListUsualTxTypeIDs(e.Configuration, location.Kind)), model.CompareIDs)))
+	f.setValue("hasOwnTxTypes", !projects.HasUsualTxTypes(e.Configuration, *location))
 	f.setValue("active", location.Active)
 }
 

@@ -23,6 +23,8 @@ type Entry struct {
 	RowNumber int
 	// Location has no ID. Its Kind and RadiusM are zero where the row gives none.
 	Location model.Location
+	// IsRenamed is whether a number was appended to a name that an earlier row has.
+	IsRenamed bool
 	// Problem says why the row cannot be imported. It is empty for a valid row.
 	Problem string
 }
@@ -34,22 +36,15 @@ func ParseEntries(sheet Sheet, mapping Mapping) ([]Entry, error) {
 	}
 	header := sheet.getRow(mapping.HeaderRowNumber)
 	var entries []Entry
-	rowNumbersByName := map[string]int{}
 	for _, row := range sheet.Rows {
 		if row.Number <= header.Number || slices.Equal(row.Cells, header.Cells) {
 			continue
 		}
 		entry := Entry{RowNumber: row.Number}
 		entry.Location, entry.Problem = parseLocation(row, mapping)
-		name := strings.ToLower(entry.Location.Name)
-		switch {
-		case sheet.hasCommaDelimiter && header.Number > 0 && len(row.Cells) > len(header.Cells):
-			// An unquoted comma in a name or a number shifts every later cell.
+		// An unquoted comma in a name or a number shifts every later cell.
+		if sheet.hasCommaDelimiter && header.Number > 0 && len(row.Cells) > len(header.Cells) {
 			entry.Problem = "It has more cells than there are column titles. Put quotation marks around a value that holds a comma."
-		case entry.Problem == "" && rowNumbersByName[name] > 0:
-			entry.Problem = fmt.Sprintf("Row %d has the same name.", rowNumbersByName[name])
-		case entry.Problem == "":
-			rowNumbersByName[name] = row.Number
 		}
 		entries = append(entries, entry)
 	}
@@ -59,7 +54,43 @@ func ParseEntries(sheet Sheet, mapping Mapping) ([]Entry, error) {
 	if len(entries) == 0 {
 		return nil, newFileError("There are no rows below the column titles.")
 	}
+	resolveRepeatedNames(entries)
 	return entries, nil
+}
+
+// resolveRepeatedNames refuses a row that repeats an earlier one's name and coordinates, and
+// numbers a different site of the same name, since a phone lists locations by name.
+func resolveRepeatedNames(entries []Entry) {
+	type site struct {
+		name     string
+		lat, lng float64
+	}
+	rowNumbersBySite, siteCountsByName := map[site]int{}, map[string]int{}
+	for _, entry := range entries {
+		siteCountsByName[strings.ToLower(entry.Location.Name)] = 0
+	}
+	for index := range entries {
+		entry := &entries[index]
+		key := site{strings.ToLower(entry.Location.Name), entry.Location.Lat, entry.Location.Lng}
+		if entry.Problem != "" {
+			continue
+		}
+		if rowNumber, isRepeated := rowNumbersBySite[key]; isRepeated {
+			entry.Problem = fmt.Sprintf("It repeats row %d.", rowNumber)
+			continue
+		}
+		rowNumbersBySite[key] = entry.RowNumber
+		siteCountsByName[key.name]++
+		entry.IsRenamed = siteCountsByName[key.name] > 1
+		if !entry.IsRenamed {
+			continue
+		}
+		entry.Location.Name = fmt.Sprintf("%s (%d)", entry.Location.Name, siteCountsByName[key.name])
+		entry.Problem = checkName(entry.Location.Name)
+		if _, isTaken := siteCountsByName[strings.ToLower(entry.Location.Name)]; isTaken {
+			entry.Problem = "Another row has the same name."
+		}
+	}
 }
 
 func checkMapping(mapping Mapping) error {
@@ -102,6 +133,9 @@ func parseLocation(row Row, mapping Mapping) (model.Location, string) {
 func checkName(name string) (problem string) {
 	if name == "" {
 		return "The name is missing."
+	}
+	if strings.EqualFold(name, "total") {
+		return "It is a row of totals."
 	}
 	if utf8.RuneCountInString(name) > projects.MaxNameLength {
 		return fmt.Sprintf("The name is longer than %d characters.", projects.MaxNameLength)

@@ -46,12 +46,16 @@ func Merge(c *model.Configuration, entries []Entry, defaults Defaults) Result {
 			index = len(c.Locations)
 			c.Locations = append(c.Locations, model.Location{
 				ID: model.NewID(), Name: parsed.Name, Kind: defaults.Kind, RadiusM: defaults.RadiusM, Active: true,
-				AllowedTxTypeIDs: projects.ListUsualTxTypeIDs(c, cmp.Or(parsed.Kind, defaults.Kind)),
+				AllowedTxTypeIDs: projects.ListUsualTxTypeIDs(c, defaults.Kind),
 			})
 		}
 		location := &c.Locations[index]
 		location.Lat, location.Lng = parsed.Lat, parsed.Lng
+		hadUsualTxTypes := projects.HasUsualTxTypes(c, *location)
 		location.Kind = cmp.Or(parsed.Kind, location.Kind)
+		if hadUsualTxTypes {
+			location.AllowedTxTypeIDs = projects.ListUsualTxTypeIDs(c, location.Kind)
+		}
 		location.RadiusM = cmp.Or(parsed.RadiusM, location.RadiusM)
 		entry.Location = *location
 		result.Imported = append(result.Imported, ImportedEntry{entry, !isKnown})

@@ -73,7 +73,8 @@ func diffElements(noun string, before, after []element) (changes []Change) {
 		previous, isKnown := unmatched[current.key]
 		delete(unmatched, current.key)
 		if !isKnown {
-			changes = append(changes, Change{Added, noun, current.key, current.name, diffProperties(nil, current.listProperties())})
+			properties := slices.DeleteFunc(current.listProperties(), func(property [2]string) bool { return property[1] == current.name })
+			changes = append(changes, Change{Added, noun, current.key, current.name, diffProperties(nil, properties)})
 		} else if !bytes.Equal(encodeElement(previous.value), encodeElement(current.value)) {
 			properties := diffProperties(previous.listProperties(), current.listProperties())
 			changes = append(changes, Change{Changed, noun, current.key, current.name, properties})

@@ -12,6 +12,7 @@
   font: inherit;
   font-weight: 600;
   text-decoration: none;
+  vertical-align: middle;
   cursor: pointer;
 }
 .button:hover {
@@ -116,9 +117,23 @@ legend.field-label {
 }
 .input[aria-invalid] {
   border: 2px solid var(--danger);
+  outline-color: var(--danger);
 }
 .input[readonly] {
   background: var(--surface);
+}
+select.input {
+  padding-right: 36px;
+  background-image:
+    linear-gradient(45deg, transparent 50%, currentColor 0),
+    linear-gradient(135deg, currentColor 50%, transparent 0);
+  background-position:
+    right 20px center,
+    right 15px center;
+  background-repeat: no-repeat;
+  background-size: 5px 5px;
+  text-overflow: ellipsis;
+  appearance: none;
 }
 textarea.input {
   resize: vertical;

@@ -195,6 +195,7 @@ section {
   .shell {
     display: grid;
     grid-template-columns: auto minmax(0, 1fr);
+    background: linear-gradient(to right, var(--surface) 15rem, transparent 0);
   }
   .top-bar {
     display: none;

@@ -10,7 +10,7 @@
     {{template "input" .Form.Field "radius" "Radius in metres" | inputMode "numeric" | hint "How far the site extends."}}
   </div>
   <div class="two-cards">{{template "radio-cards" .Form.Field "kind" "Kind, and what it usually records" | options .Data.Kinds}}</div>
-  {{template "checkbox" .Form.Field "hasOwnTxTypes" "Choose myself what is recorded here"}}
+  {{template "checkbox" .Form.Field "hasOwnTxTypes" "Choose other transaction types for this location"}}
   <div data-visible-when="hasOwnTxTypes=on">
     {{template "checkboxes" .Form.Field "txTypeIDs" "Transaction types" | options .Data.TxTypes}}
   </div>

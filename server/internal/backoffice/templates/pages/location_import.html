@@ -57,13 +57,16 @@
   <p>{{pluralize .SkippedCount "row has a problem and" "rows have a problem and"}} will be left out. <a href="#skipped-rows">See why</a></p>
 </div>
 {{- end}}
+{{- with .RenamedCount}}
+<div class="notice">{{icon "info"}}<p>{{pluralize . "location has" "locations have"}} the name of another site in the file. A number tells them apart, as in “North pit (2)”.</p></div>
+{{- end}}
 {{- with .Imported}}
 <table class="table">
   <thead><tr><th>Name</th><th>Row</th><th>Kind</th><th class="number">Latitude</th><th class="number">Longitude</th><th class="number">Radius</th></tr></thead>
   <tbody>
   {{- range .}}
     <tr>
-      <th scope="row">{{.Location.Name}}{{if not .IsNew}} <span class="badge">Update</span>{{end}}</th>
+      <th scope="row">{{.Location.Name}}{{if .IsRenamed}} <span class="badge neutral">Numbered</span>{{end}}{{if not .IsNew}} <span class="badge">Update</span>{{end}}</th>
       <td>{{.RowNumber}}</td>
       <td>{{.KindLabel}}</td>
       <td class="number">{{printf "%.5f" .Location.Lat}}</td>
