@@ -17,7 +17,7 @@ export const LOCATION_ICONS = {
   disposal: Mountain,
 };
 
-export const TRANSACTION_ICONS = {
+const TRANSACTION_ICONS = {
   dispatch: Truck,
   receive: PackageCheck,
   measure: Scale,

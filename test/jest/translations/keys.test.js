@@ -11,7 +11,7 @@ const flattenTexts = (node, prefix = []) =>
     ? [[prefix.join('.'), node]]
     : Object.entries(node).flatMap(([key, child]) => flattenTexts(child, [...prefix, key]));
 
-const listPlaceholders = (text) => [...new Set(text.match(/%\{\w+\}/g))].sort();
+const listPlaceholders = (text) => text.match(/%\{\w+\}/g) ?? [];
 
 // A template literal's expressions match any key segment, and a plural has a suffix.
 const toKeyPattern = (key) => {
@@ -46,14 +46,12 @@ test('every key that the source uses has a text', () => {
   expect(missingKeys).toEqual([]);
 });
 
-test('a French text has the placeholders of its English text', () => {
-  // A singular may spell its count out in one language only.
-  const mismatchedKeys = englishKeys.filter(
-    (key) =>
-      !key.endsWith('.one') &&
-      String(listPlaceholders(englishTexts.get(key))) !==
-        String(listPlaceholders(frenchTexts.get(key) ?? '')),
-  );
+test('a French text has no placeholder that its English text lacks', () => {
+  // A translation may omit a value to fit its control, but the caller passes no other values.
+  const mismatchedKeys = [...frenchTexts.keys()].filter((key) => {
+    const knownPlaceholders = ['%{count}', ...listPlaceholders(englishTexts.get(key) ?? '')];
+    return listPlaceholders(frenchTexts.get(key)).some((name) => !knownPlaceholders.includes(name));
+  });
 
   expect(mismatchedKeys).toEqual([]);
 });
