@@ -29,7 +29,11 @@ CREATE TABLE anomalies (
   updated_at DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
   PRIMARY KEY (tenant_id, id),
   KEY anomalies_by_time (tenant_id, project_id, occurred_at, id),
-  KEY anomalies_by_status (tenant_id, project_id, effective_status, occurred_at, id),
+  -- The columns after id let the open count read this index alone.
+  KEY anomalies_by_status (
+    tenant_id, project_id, effective_status, occurred_at, id,
+    waiting_until, location_id, origin_location_id, destination_location_id
+  ),
   KEY anomalies_by_chain (tenant_id, project_id, chain_unit_id),
   KEY anomalies_by_transaction (tenant_id, transaction_id),
   KEY anomalies_by_group (tenant_id, group_key),

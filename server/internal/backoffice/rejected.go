@@ -24,7 +24,7 @@ var rejectionStatusOptions = []option{
 }
 
 func (s *Server) showRejectedTransactions(w http.ResponseWriter, r *request) error {
-	status := cmp.Or(r.Form.Get("status"), string(model.RejectionPending))
+	status := cmp.Or(newForm(r.Form).getText("status"), string(model.RejectionPending))
 	rejections, err := s.Store.ListRejections(r.Context(), r.Scope, model.RejectionStatus(status), r.Form.Get("cursor"))
 	if err != nil {
 		return err

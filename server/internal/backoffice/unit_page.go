@@ -29,11 +29,7 @@ type unitPage struct {
 }
 
 func (s *Server) showUnit(w http.ResponseWriter, r *request) error {
-	unitID, err := rules.NormalizeUnitID(r.PathValue("unitID"))
-	if err != nil {
-		return model.ErrNotFound
-	}
-	chain, err := s.Store.GetChain(r.Context(), r.Scope, unitID, s.Now())
+	chain, err := s.Store.GetChain(r.Context(), r.Scope, rules.NormalizeLookup(r.PathValue("unitID")), s.Now())
 	if err != nil {
 		return err
 	}

@@ -5,12 +5,13 @@ import (
 
 	"lodeline/api"
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 // GetUnitOrigins returns where a unit's material came from and went, under the chain's access rule.
 func (s *server) GetUnitOrigins(w http.ResponseWriter, r *http.Request, unitID string, params api.GetUnitOriginsParams) {
 	s.serveRead(w, r, params.Project, func(scope model.Scope) (any, error) {
-		unit, err := s.Store.GetChainUnit(r.Context(), scope, normalizeLookup(unitID))
+		unit, err := s.Store.GetChainUnit(r.Context(), scope, rules.NormalizeLookup(unitID))
 		if err != nil {
 			return nil, err
 		}

@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"net/http"
-	"strings"
 
 	"lodeline/api"
 	"lodeline/internal/model"
@@ -12,21 +11,21 @@ import (
 // SearchUnits lists the units whose ID starts with the query.
 func (s *server) SearchUnits(w http.ResponseWriter, r *http.Request, params api.SearchUnitsParams) {
 	s.serveRead(w, r, params.Project, func(scope model.Scope) (any, error) {
-		return s.Store.SearchUnits(r.Context(), scope, normalizeLookup(getValue(params.Query)), getValue(params.Cursor))
+		return s.Store.SearchUnits(r.Context(), scope, rules.NormalizeLookup(getValue(params.Query)), getValue(params.Cursor))
 	})
 }
 
 // GetUnit returns the status of one unit.
 func (s *server) GetUnit(w http.ResponseWriter, r *http.Request, unitID string, params api.GetUnitParams) {
 	s.serveRead(w, r, params.Project, func(scope model.Scope) (any, error) {
-		return s.Store.GetUnit(r.Context(), scope, normalizeLookup(unitID))
+		return s.Store.GetUnit(r.Context(), scope, rules.NormalizeLookup(unitID))
 	})
 }
 
 // GetUnitChain returns a unit's transactions and anomalies.
 func (s *server) GetUnitChain(w http.ResponseWriter, r *http.Request, unitID string, params api.GetUnitChainParams) {
 	s.serveRead(w, r, params.Project, func(scope model.Scope) (any, error) {
-		return s.Store.GetChain(r.Context(), scope, normalizeLookup(unitID), s.Now())
+		return s.Store.GetChain(r.Context(), scope, rules.NormalizeLookup(unitID), s.Now())
 	})
 }
 
@@ -42,13 +41,4 @@ func (s *server) ListUnitsInTransit(w http.ResponseWriter, r *http.Request, para
 	s.serveRead(w, r, params.Project, func(scope model.Scope) (any, error) {
 		return s.Store.ListUnitsInTransit(r.Context(), scope, getValue(params.Cursor))
 	})
-}
-
-// normalizeLookup returns the canonical form of a unit ID or of a prefix. Text that is not a valid
-// ID is only trimmed: it then finds no unit, or is a prefix such as "" or "/".
-func normalizeLookup(text string) string {
-	if unitID, err := rules.NormalizeUnitID(text); err == nil {
-		return unitID
-	}
-	return strings.TrimSpace(text)
 }

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 
 	"lodeline/internal/apitest"
@@ -37,6 +38,15 @@ func TestSearchNormalizesTheQuery(t *testing.T) {
 	h.record(h.LoadOut, "TL-12", 0)
 
 	expectEqual(t, "result count", len(listItems[model.Unit](h.operator, "/units?query=%5DC1tl-1%20")), 1)
+}
+
+func TestSearchForTextThatIsNoIDFindsNothing(t *testing.T) {
+	h := newRecordsHarness(t)
+	h.record(h.LoadOut, "TL-1", 0)
+
+	for _, query := range []string{"%00", "%FF", "'", strings.Repeat("%FF", 200)} {
+		expectEqual(t, "results for "+query, listItems[model.Unit](h.operator, "/units?query="+query), []model.Unit{})
+	}
 }
 
 func TestUnitIDMayContainASlash(t *testing.T) {

@@ -5,6 +5,12 @@ import "time"
 // MaxDateRangeYears is the longest DateRange.
 const MaxDateRangeYears = 10
 
+// These years keep the bounds of a range within what a DATETIME column accepts, in every zone.
+const (
+	minDateYear = 1900
+	maxDateYear = 2999
+)
+
 // DateRange is an inclusive range of calendar dates in a project's time zone.
 // From and To are midnight UTC of their dates.
 type DateRange struct {
@@ -19,6 +25,8 @@ func ParseDateRange(from, to string) (DateRange, error) {
 	switch {
 	case fromErr != nil || toErr != nil:
 		return DateRange{}, NewInvalidError("invalidDateRange", "Give a first and a last date, as YYYY-MM-DD.")
+	case fromDate.Year() < minDateYear || toDate.Year() > maxDateYear:
+		return DateRange{}, NewInvalidError("invalidDateRange", "Choose years between %d and %d.", minDateYear, maxDateYear)
 	case toDate.Before(fromDate):
 		return DateRange{}, NewInvalidError("invalidDateRange", "The last date is before the first date.")
 	case toDate.After(fromDate.AddDate(MaxDateRangeYears, 0, 0)):

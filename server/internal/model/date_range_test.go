@@ -12,6 +12,7 @@ func TestParseDateRangeRefuses(t *testing.T) {
 	for name, dates := range map[string][2]string{
 		"a missing date":      {"", "2026-06-01"},
 		"an impossible date":  {"2026-02-30", "2026-06-01"},
+		"the year 9999":       {"9999-12-31", "9999-12-31"},
 		"a reversed range":    {"2026-06-02", "2026-06-01"},
 		"more than ten years": {"2016-06-01", "2026-06-02"},
 	} {

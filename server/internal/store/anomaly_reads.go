@@ -49,12 +49,27 @@ func (s *Store) ListAnomalies(
 	order := orderNewestFirst("occurred_at", func(anomaly model.Anomaly) timePosition {
 		return timePosition{Time: anomaly.OccurredAt, ID: anomaly.ID}
 	})
-	page, err := selectPage(ctx, s, selectAnomalies, where, order, cursor)
+	page, err := selectPage(ctx, s, selectAnomalies+" FORCE INDEX ("+chooseAnomalyIndex(filter)+")", where, order, cursor)
 	if err != nil {
 		return page, wrapError("list anomalies", err)
 	}
 	refreshAnomalies(page.Items, now)
 	return page, s.setGroupCounts(ctx, page.Items, isMatch)
+}
+
+// chooseAnomalyIndex overrides the optimizer, which expects statuses to be spread evenly over time
+// and so scans past every recent open anomaly to find the resolved ones.
+func chooseAnomalyIndex(filter model.AnomalyFilter) string {
+	switch {
+	case len(filter.IDs) > 0:
+		return "PRIMARY"
+	case len(filter.GroupKeys) > 0:
+		return "anomalies_by_group"
+	case filter.Status != "":
+		return "anomalies_by_status"
+	default:
+		return "anomalies_by_time"
+	}
 }
 
 func (s *Store) setGroupCounts(ctx context.Context, anomalies []model.Anomaly, isMatch condition) error {
@@ -85,7 +100,7 @@ func (s *Store) setGroupCounts(ctx context.Context, anomalies []model.Anomaly, i
 func (s *Store) CountOpenAnomalies(ctx context.Context, scope model.Scope, now time.Time) (int, error) {
 	where := matchAnomalies(scope, model.AnomalyFilter{Status: model.AnomalyOpen}).
 		and(match("waiting_until IS NULL OR waiting_until <= ?", now))
-	openCount, err := getWhere[int](ctx, s, "SELECT COUNT(*) FROM anomalies", where)
+	openCount, err := getWhere[int](ctx, s, "SELECT COUNT(*) FROM anomalies FORCE INDEX (anomalies_by_status)", where)
 	return openCount, wrapError("count open anomalies", err)
 }
 

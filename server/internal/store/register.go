@@ -6,6 +6,7 @@ import (
 	"github.com/jmoiron/sqlx"
 
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 // ListTransactions lists the transactions at the scope's locations that match filter, newest
@@ -75,10 +76,9 @@ func matchTransactions(scope model.Scope, filter model.TransactionFilter) condit
 		where = where.and(match("tx_type_id = ?", *filter.TxTypeID))
 	}
 	if filter.Query != "" {
-		pattern := "%" + escapeLike(filter.Query) + "%"
-
-		where = where.and(match("search_text LIKE ? OR UPPER(unit_id) LIKE UPPER(?) OR UPPER(stockpile_unit_id) LIKE UPPER(?)",
-			pattern, pattern, pattern))
+		valuePattern := "%" + escapeLike(filter.Query) + "%"
+		unitPattern := "%" + escapeLike(rules.NormalizeLookup(filter.Query)) + "%"
+		where = where.and(match("search_text LIKE ? OR unit_id LIKE ? OR stockpile_unit_id LIKE ?", valuePattern, unitPattern, unitPattern))
 	}
 	return where
 }
