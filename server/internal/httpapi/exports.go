@@ -7,6 +7,7 @@ import (
 	"lodeline/api"
 	"lodeline/internal/exporter"
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 func (s *server) ExportTransactions(w http.ResponseWriter, r *http.Request, params api.ExportTransactionsParams) {
@@ -31,7 +32,7 @@ func (s *server) ExportMovements(w http.ResponseWriter, r *http.Request, params 
 
 func (s *server) GetUnitCustodyPdf(w http.ResponseWriter, r *http.Request, unitID string, params api.GetUnitCustodyPdfParams) {
 	s.serveFile(w, r, params.Project, func(scope model.Scope) (exporter.File, error) {
-		return s.Exporter.ExportCustody(r.Context(), scope, normalizeLookup(unitID))
+		return s.Exporter.ExportCustody(r.Context(), scope, rules.NormalizeLookup(unitID))
 	})
 }
 
