@@ -30,8 +30,14 @@ const CACHED_ROW_DEFAULTS = {
   listedUnits: {},
   // By project: `{ cursor, coveredSequence }` of the unit status download.
   downloads: {},
-  syncState: { sentSequence: 0, verifiedSequence: 0, lastSyncAt: null },
 };
+
+// If the row is corrupt, the sequence must still continue after that of every sent item.
+const deriveSyncState = (rows) => ({
+  sentSequence: rows.reduce((highest, row) => Math.max(highest, row.sentSequence), 0),
+  verifiedSequence: 0,
+  lastSyncAt: null,
+});
 
 /**
  * Opens the local data of one user on one server.
@@ -60,8 +66,10 @@ export const openAccount = async (
   const cipher = createCipher(key);
   const store = createEncryptedStore({ storage, cipher, keyPrefix: `${id}/` });
   const rowNames = await store.listNames();
+  const queue = await openQueueRepository(store, rowNames);
+  const defaultValues = { ...CACHED_ROW_DEFAULTS, syncState: deriveSyncState(queue.listRows()) };
   const cachedRows = await Promise.all(
-    Object.entries(CACHED_ROW_DEFAULTS).map(async ([name, defaultValue]) => [
+    Object.entries(defaultValues).map(async ([name, defaultValue]) => [
       name,
       await openCachedRow(store, name, defaultValue),
     ]),
@@ -73,7 +81,7 @@ export const openAccount = async (
     store,
     ...Object.fromEntries(cachedRows),
     configurations: await openConfigurationRepository(store, rowNames),
-    queue: await openQueueRepository(store, rowNames),
+    queue,
     photos: createPhotoRepository({ store, directory, files, cipher }),
     units: createUnitRepository(store),
     /** By form ID: the result of its save, or null if it was discarded. */

@@ -8,13 +8,6 @@ import { updateSync } from './syncSlice';
 
 /** @typedef {ReturnType<typeof startRuntime>} Runtime */
 
-const TAGS_BY_EVENT_TYPE = {
-  transactions: SERVER_TAGS,
-  anomalies: SERVER_TAGS,
-  configuration: ['Dashboard'],
-  account: SERVER_TAGS,
-};
-
 /**
  * Starts what runs beside the screens: the mirror of the active account in the Redux state, the
  * sync engine with its triggers, and live updates.
@@ -29,7 +22,7 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
   let mirroredSignIn = null;
 
   const isOnline = () => selectIsOnline(getState());
-  const invalidateTags = (tags) => dispatch(serverApi.util.invalidateTags(tags));
+  const refetchScreens = () => dispatch(serverApi.util.invalidateTags(SERVER_TAGS));
   const replaceWatcher = (name, startWatcher) => {
     stopFunctions[name]?.();
     stopFunctions[name] = isStopped ? null : startWatcher?.();
@@ -43,7 +36,7 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
     onProgress: (progress) => dispatch(updateSync({ progress })),
     onFinish: (lastResult) => {
       dispatch(updateSync({ isSyncing: false, progress: null, lastResult }));
-      if (lastResult?.sentCount > 0) invalidateTags(SERVER_TAGS);
+      if (lastResult?.sentCount > 0) refetchScreens();
     },
   });
 
@@ -61,19 +54,15 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
   };
 
   const catchUp = () => {
-    invalidateTags(SERVER_TAGS);
+    refetchScreens();
     requestSync();
   };
 
   const restartLiveUpdates = () => {
     const account = device.getActiveAccount();
     const isNeeded = account?.session.get() && isOnline() && isForeground;
-    const onEvent = (type) => {
-      invalidateTags(TAGS_BY_EVENT_TYPE[type] ?? []);
-      if (type !== 'anomalies') requestSync();
-    };
     replaceWatcher('events', () =>
-      isNeeded ? watchServerEvents({ services, account, onEvent, onReconnect: catchUp }) : null,
+      isNeeded ? watchServerEvents({ services, account, refetchScreens, requestSync }) : null,
     );
   };
 

@@ -1,8 +1,10 @@
 import { getEventsSocketArguments } from '../api';
 import { computeBackoffMs } from './backoff';
+import { createThrottle } from './throttle';
 
-// A busy project sends events all the time; each type is delivered at most once per interval.
-const THROTTLE_INTERVAL_MS = 2000;
+// A busy project sends events all the time, and a sync costs three requests.
+const REFETCH_INTERVAL_MS = 2000;
+const STATUS_SYNC_INTERVAL_MS = 10_000;
 
 const parseEventType = (data) => {
   try {
@@ -15,28 +17,21 @@ const parseEventType = (data) => {
 /**
  * Listens to the server's change events, and reconnects with backoff.
  * @param {{ services: import('../context/services').Services,
- *   account: import('../db/account').Account, onEvent: (type: string) => void,
- *   onReconnect: () => void }} parameters Events may have been missed before `onReconnect`.
+ *   account: import('../db/account').Account, refetchScreens: () => void,
+ *   requestSync: () => void }} parameters
  * @returns {() => void} Closes the connection.
  */
-export const watchServerEvents = ({ services, account, onEvent, onReconnect }) => {
-  const throttles = new Map();
+export const watchServerEvents = ({ services, account, refetchScreens, requestSync }) => {
+  const refetchThrottle = createThrottle(refetchScreens, REFETCH_INTERVAL_MS);
+  const statusSyncThrottle = createThrottle(requestSync, STATUS_SYNC_INTERVAL_MS);
   let socket = null;
   let reconnectTimer = null;
   let failureCount = 0;
 
-  const deliverEvent = (type) => {
-    if (throttles.has(type)) {
-      throttles.get(type).isEventWaiting = true;
-      return;
-    }
-    const timer = setTimeout(() => {
-      const { isEventWaiting } = throttles.get(type);
-      throttles.delete(type);
-      if (isEventWaiting) deliverEvent(type);
-    }, THROTTLE_INTERVAL_MS);
-    throttles.set(type, { timer, isEventWaiting: false });
-    onEvent(type);
+  const handleEvent = (type) => {
+    refetchThrottle.request();
+    if (type === 'transactions') statusSyncThrottle.request();
+    if (type === 'configuration' || type === 'account') requestSync();
   };
 
   const openSocket = () => {
@@ -46,12 +41,13 @@ export const watchServerEvents = ({ services, account, onEvent, onReconnect }) =
     );
     socket = services.createWebSocket(url, protocols);
     socket.onopen = () => {
-      if (failureCount > 0) onReconnect();
+      // Any event may have been missed while the socket was closed.
+      if (failureCount > 0) handleEvent('account');
       failureCount = 0;
     };
     socket.onmessage = ({ data }) => {
       const type = parseEventType(data);
-      if (type) deliverEvent(type);
+      if (type) handleEvent(type);
     };
     socket.onclose = () => {
       failureCount += 1;
@@ -62,7 +58,8 @@ export const watchServerEvents = ({ services, account, onEvent, onReconnect }) =
   openSocket();
   return () => {
     clearTimeout(reconnectTimer);
-    throttles.forEach(({ timer }) => clearTimeout(timer));
+    refetchThrottle.cancel();
+    statusSyncThrottle.cancel();
     Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
     socket.close();
   };

@@ -65,7 +65,7 @@ export const startSession = async (services, device, { username, password }) => 
  * @param {Account} account
  * @param {'expired' | 'revoked' | 'inactive'} reason
  */
-export const endSession = async (account, reason) => {
+const endSession = async (account, reason) => {
   // Removals come first, because they free the space that the write needs.
   await clearDashboards(account.store);
   await account.store.write(async (batch) => {

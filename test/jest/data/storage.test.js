@@ -83,6 +83,21 @@ test('a corrupt status bucket is downloaded again', async () => {
   expect(unit.status).toBe('in_transit');
 });
 
+test('a sent item does not mask later statuses after the sync state is corrupt', async () => {
+  const phone = await launchSignedInPhone();
+  await phone.record(txTypes.loadOut, 'TL-10001');
+  await phone.sync();
+  corruptRow(phone.device, /syncState$/);
+  corruptRow(phone.device, /downloads$/);
+  phone.server.setUnit({ id: 'TL-10001', status: 'received' });
+  const restartedPhone = await phone.restart();
+
+  await restartedPhone.sync();
+
+  const unit = await restartedPhone.dispatch(lookUpUnit({ unitId: 'TL-10001' }));
+  expect(unit.status).toBe('received');
+});
+
 test('5,000 items survive a restart in a store that cannot read rows over 2 MB', async () => {
   const phone = await launchSignedInPhone();
   for (let index = 0; index < 25; index += 1) {

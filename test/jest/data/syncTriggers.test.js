@@ -130,6 +130,20 @@ describe('live updates', () => {
     expect(phone.select(selectConfiguration).rules).toEqual([]);
   });
 
+  test('start two syncs for a burst of transactions: one at once, one after it', async () => {
+    jest.useFakeTimers();
+    const { server } = await launchOnlinePhone();
+    server.requests = [];
+
+    for (let index = 0; index < 5; index += 1) {
+      server.emitEvent({ type: 'transactions' });
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(server.requests.filter(({ operation }) => operation === 'getConfig')).toHaveLength(2);
+  });
+
   test('reconnect after the socket closes', async () => {
     jest.useFakeTimers();
     const { server } = await launchOnlinePhone();
