@@ -1,4 +1,6 @@
 import { expect } from '@playwright/test';
+import decodeQr from 'jsqr';
+import { PNG } from 'pngjs';
 
 /** @typedef {Awaited<ReturnType<typeof import('./phone.mjs').launchPhone>>} Phone */
 
@@ -104,4 +106,24 @@ export const drawSignature = async (page) => {
   await page.mouse.down();
   for (let index = 1; index <= pointCount; index += 1) await moveToPoint(index);
   await page.mouse.up();
+};
+
+/**
+ * Shows the ticket of the dispatch that was just saved, and decodes a picture of it.
+ * @param {import('@playwright/test').Page} page
+ * @returns {Promise<string>}
+ */
+export const photographTicket = async (page) => {
+  await page.getByRole('button', { name: /^Show ticket/ }).click();
+  // A toast may lie over the code for a few seconds.
+  let code;
+  await expect(async () => {
+    const { data, width, height } = PNG.sync.read(
+      await page.getByRole('img', { name: /^QR code/ }).screenshot(),
+    );
+    code = decodeQr(data, width, height)?.data;
+    expect(code).toBeDefined();
+  }).toPass();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  return code;
 };
