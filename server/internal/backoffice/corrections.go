@@ -6,9 +6,9 @@ import (
 	"slices"
 	"strconv"
 
-	"lodeline/internal/display"
 	"lodeline/internal/ingest"
 	"lodeline/internal/model"
+	"lodeline/internal/projects"
 )
 
 var errCorrectedMeanwhile = model.NewError(model.ErrConflict, "correctedMeanwhile",
@@ -75,7 +75,7 @@ func isStaleAmendment(transaction transactionView, correction model.Correction, 
 func buildCorrectionPage(transaction transactionView, f *form) page {
 	return page{Template: "correction", Form: f, Data: map[string]any{
 		"Transaction": transaction,
-		"Inputs":      f.listValueInputs(transaction.txType, "In "+display.FormatQuantityUnit(transaction.QuantityUnit)),
+		"Inputs":      f.listValueInputs(transaction.txType, projects.QuantityUnits.GetText(transaction.QuantityUnit)),
 	}}
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"lodeline/internal/display"
 	"lodeline/internal/model"
+	"lodeline/internal/projects"
 	"lodeline/internal/rules"
 )
 
@@ -82,15 +83,16 @@ func buildLateEntryPage(r *request, f *form) lateEntryPage {
 	return data
 }
 
-// describeQuantityUnits returns "In t", or "Truckload in t, Bin in kg" if unitTypes differ.
+// describeQuantityUnits returns "Tonnes (t)", or "Truckload in t, Bin in kg" if unitTypes differ.
 func describeQuantityUnits(unitTypes []model.UnitType) string {
-	var descriptions, symbols []string
+	var descriptions []string
+	var units []model.QuantityUnit
 	for _, unitType := range unitTypes {
-		symbol := display.FormatQuantityUnit(unitType.QuantityUnit)
-		descriptions, symbols = append(descriptions, unitType.Name+" in "+symbol), append(symbols, symbol)
+		descriptions = append(descriptions, unitType.Name+" in "+display.FormatQuantityUnit(unitType.QuantityUnit))
+		units = append(units, unitType.QuantityUnit)
 	}
-	if len(slices.Compact(symbols)) == 1 {
-		return "In " + symbols[0]
+	if len(slices.Compact(units)) == 1 {
+		return projects.QuantityUnits.GetText(units[0])
 	}
 	return strings.Join(descriptions, ", ")
 }

@@ -1,7 +1,6 @@
 package backoffice_test
 
 import (
-	"fmt"
 	"html"
 	"maps"
 	"net/http"
@@ -168,14 +167,27 @@ func TestUnitPageNamesATypeAndALocationThatWereRemoved(t *testing.T) {
 	s.openPage("/units/TL-1").expectText("Weigh").expectText("Landfill").expectNoText("Removed")
 }
 
+// recordLongChain gives TL-1 one transaction more than a page holds, and returns the first.
+func (s *recordSite) recordLongChain() model.Capture {
+	first := s.record(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "first plate"))
+	for number := range 50 {
+		s.record(s.Weigh, "TL-1", 1+float64(number)/10, fixture.WithValue("plate", "later plate"))
+	}
+	return first
+}
+
 func TestUnitPageOpensAtTheEndOfALongChain(t *testing.T) {
 	s := newRecordSite(t)
-	for number := range 51 {
-		s.record(s.Weigh, "TL-1", float64(number)/10, fixture.WithValue("plate", fmt.Sprintf("plate-%02d", number)))
-	}
+	s.recordLongChain()
 
-	s.openPage("/units/TL-1").expectText("plate-50").expectNoText("plate-00")
-	s.openPage("/units/TL-1?page=2").expectText("plate-00").expectNoText("plate-01")
+	s.openPage("/units/TL-1").expectText("later plate").expectNoText("first plate")
+	s.openPage("/units/TL-1?page=2").expectText("first plate").expectNoText("later plate")
+}
+
+func TestUnitPageOpensAtTheLinkedTransaction(t *testing.T) {
+	s := newRecordSite(t)
+
+	s.openPage("/units/TL-1?transaction=" + s.recordLongChain().ID.String()).expectText("first plate")
 }
 
 func TestStockpilePageShowsItsBalanceAndOrigins(t *testing.T) {

@@ -33,7 +33,7 @@ func (s *Server) showUnit(w http.ResponseWriter, r *request) error {
 	if err != nil {
 		return err
 	}
-	data := unitPage{Unit: chain.Unit, TransactionCount: len(chain.Transactions), Pager: newPager(r)}
+	data := unitPage{Unit: chain.Unit, TransactionCount: len(chain.Transactions), Pager: newChainPager(r, chain.Transactions)}
 	end := len(chain.Transactions) - data.Pager.getOffset()
 	if end <= 0 {
 		return model.ErrNotFound
@@ -58,6 +58,18 @@ func (s *Server) showUnit(w http.ResponseWriter, r *request) error {
 		data.Provenance, data.Origins = &provenance, buildOriginBars(r.Configuration, provenance)
 	}
 	return s.render(w, r, page{Template: "unit", Data: data})
+}
+
+// newChainPager takes the page that the query names, else the one with the query's transaction.
+func newChainPager(r *request, transactions []model.TransactionDetail) pager {
+	index := slices.IndexFunc(transactions, func(transaction model.TransactionDetail) bool {
+		return transaction.ID.String() == r.Form.Get("transaction")
+	})
+	if index < 0 || r.Form.Has("page") {
+		return newPager(r)
+	}
+	laterPageCount := (len(transactions) - 1 - index) / rowsPerPage
+	return pager{Number: laterPageCount + 1, PreviousNumber: laterPageCount}
 }
 
 func isStockpileMovement(transaction model.TransactionDetail) bool {

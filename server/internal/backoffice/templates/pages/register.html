@@ -22,7 +22,7 @@
   <tbody>
   {{- range $transaction := .Data.Transactions}}
     <tr>
-      <th scope="row" class="nowrap"><a class="unit-id" href="{{$.GetUnitPath .UnitID}}#transaction-{{.ID}}">{{.UnitID}}</a></th>
+      <th scope="row" class="nowrap"><a class="unit-id" href="{{$.GetUnitPath .UnitID}}?transaction={{.ID}}#transaction-{{.ID}}">{{.UnitID}}</a></th>
       <td class="nowrap">{{$.FormatTime .EffectiveAt}}<div class="caption">{{.UserName}}</div></td>
       <td>
         {{.GetTypeName}}{{template "transaction-badges" .}}

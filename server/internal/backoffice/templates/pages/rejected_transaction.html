@@ -1,4 +1,4 @@
-{{define "title"}}Rejected transaction{{with .Data.Rejection.UnitID}} of {{.}}{{end}}{{end}}
+{{define "title"}}Rejected transaction{{end}}
 {{define "back"}}<a class="back-link" href="{{.ProjectPath}}/rejected">{{icon "chevron-left"}}Rejected transactions</a>{{end}}
 {{define "subtitle"}}{{with .Data.Rejection}}Sent by {{.UserName}}, received on {{$.FormatTime .ReceivedAt}}.{{end}}{{end}}
 
