@@ -1,4 +1,4 @@
-.PHONY: build generate lint test
+.PHONY: bench build generate lint test
 
 build:
 	CGO_ENABLED=0 go build -trimpath -o bin/lodeline ./cmd/lodeline
@@ -7,6 +7,10 @@ build:
 generate:
 	go generate ./api
 	cd .. && npx --no-install openapi-typescript server/api/openapi.yaml --output src/api/schema.d.ts
+
+# Flags go in ARGS, as in: make bench ARGS='-size 100000 -run ingest'
+bench: build
+	go run ./cmd/bench $(ARGS)
 
 lint:
 	golangci-lint run ./...

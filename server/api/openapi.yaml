@@ -209,7 +209,7 @@ paths:
     post:
       operationId: findMissingTransactions
       tags: [transactions]
-      summary: Tell which of the caller's transactions the server does not hold, as after a restore.
+      summary: Tell which of these transactions the server does not hold, as after a restore.
       security: [{ sessionToken: [] }, { uploadToken: [] }]
       requestBody:
         required: true

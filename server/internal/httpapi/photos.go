@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"errors"
 	"io"
 	"net/http"
@@ -11,8 +12,13 @@ import (
 	"lodeline/internal/photos"
 )
 
-// maxMultipartOverheadBytes leaves room for the part headers and the text fields.
-const maxMultipartOverheadBytes = 64 << 10
+const (
+	// maxMultipartOverheadBytes leaves room for the part headers and the text fields.
+	maxMultipartOverheadBytes = 64 << 10
+	// maxPreallocatedBytes fits a usual photo in one allocation, and bounds what a
+	// request reserves by declaring a length that it does not send.
+	maxPreallocatedBytes = 1 << 20
+)
 
 func (s *server) UploadPhoto(w http.ResponseWriter, r *http.Request) {
 	upload, err := readPhotoUpload(w, r)
@@ -72,8 +78,13 @@ func readParts(r *http.Request) (map[string][]byte, error) {
 		if err != nil {
 			return nil, err
 		}
-		if parts[part.FormName()], err = io.ReadAll(part); err != nil {
+		var content bytes.Buffer
+		if part.FormName() == "file" && parts["file"] == nil {
+			content.Grow(int(min(r.ContentLength, maxPreallocatedBytes)) + bytes.MinRead)
+		}
+		if _, err := content.ReadFrom(part); err != nil {
 			return nil, err
 		}
+		parts[part.FormName()] = content.Bytes()
 	}
 }

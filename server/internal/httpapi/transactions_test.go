@@ -2,7 +2,9 @@ package httpapi_test
 
 import (
 	"bytes"
+	"io"
 	"net/http"
+	"net/http/httptest"
 	"slices"
 	"testing"
 	"time"
@@ -12,6 +14,8 @@ import (
 	"lodeline/api"
 	"lodeline/internal/apitest"
 	"lodeline/internal/fixture"
+	"lodeline/internal/httpapi"
+	"lodeline/internal/ingesttest"
 	"lodeline/internal/model"
 )
 
@@ -168,4 +172,31 @@ func TestMissingTakesAtMost1000IDs(t *testing.T) {
 	request := api.MissingTransactionsRequest{Ids: make([]model.ID, 1001)}
 
 	newUploadTest(t).uploader.Post("/transactions/missing", request).ExpectError(http.StatusRequestEntityTooLarge, "tooLarge")
+}
+
+// slowBody calls delay before each read.
+type slowBody struct {
+	io.Reader
+	delay func()
+}
+
+func (b slowBody) Read(buffer []byte) (int, error) {
+	b.delay()
+	return b.Reader.Read(buffer)
+}
+
+func TestSlowUploadDoesNotCountAsClockSkew(t *testing.T) {
+	u := newUploadTest(t)
+	payload := ingesttest.Encode(t, u.newLoadOut("TL-1"))[0]
+	body := slowBody{Reader: bytes.NewReader(payload), delay: func() { u.advanceClock(time.Hour) }}
+	request := httptest.NewRequest(http.MethodPost, "/transactions", body)
+	request.Header.Set("Authorization", "Bearer "+u.operator.login.UploadToken)
+	request.Header.Set("X-Device-Time", u.Now().Format(time.RFC3339))
+	recorder := httptest.NewRecorder()
+
+	httpapi.New(u.Options).ServeHTTP(recorder, request)
+
+	if !bytes.Contains(recorder.Body.Bytes(), []byte(`"anomalies":[]`)) {
+		t.Errorf("body = %s, expected no anomaly", recorder.Body)
+	}
 }

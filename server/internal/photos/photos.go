@@ -75,16 +75,18 @@ func NewService(st *store.Store, path string, encryptionKey []byte, now func() t
 }
 
 // Save stores upload durably. Repeating it with the same author and content succeeds.
+// It encrypts in place, so upload.Content is not usable afterwards.
 func (s *Service) Save(ctx context.Context, author model.User, upload Upload) error {
 	photo, err := inspectUpload(upload)
 	if err != nil {
 		return err
 	}
 	photo.TenantID, photo.UserID, photo.CreatedAt = author.TenantID, author.ID, s.now()
+	encrypted := s.aead.Seal(upload.Content[:0], nil, upload.Content, getAssociatedData(photo))
 
 	// The file comes first, so a row never names a file that does not exist.
 	name := getFileName(photo)
-	if err := s.directory.writeFile(name, s.aead.Seal(nil, nil, upload.Content, getAssociatedData(photo))); err != nil {
+	if err := s.directory.writeFile(name, encrypted); err != nil {
 		return fmt.Errorf("%w: %w", ErrStorageUnavailable, err)
 	}
 	if err := s.store.CreatePhoto(ctx, photo); !errors.Is(err, model.ErrConflict) {

@@ -40,6 +40,7 @@ func newUpload(content []byte) photos.Upload {
 
 func (p photoTest) expectSave(author model.User, upload photos.Upload, expected error) {
 	p.Helper()
+	upload.Content = bytes.Clone(upload.Content)
 	if err := p.service.Save(p.Context(), author, upload); !errors.Is(err, expected) {
 		p.Fatalf("Save error = %v, expected %v", err, expected)
 	}
