@@ -62,13 +62,14 @@ func TestCustodyDocumentShowsWhatACorrectionChanged(t *testing.T) {
 
 func TestCustodyDocumentEmbedsPhotos(t *testing.T) {
 	e := newExportTest(t)
-	upload := photos.Upload{ID: model.NewID(), TransactionID: model.NewID(), Content: apitest.GenerateJPEG(64, 48)}
+	content := apitest.GenerateJPEG(64, 48)
+	upload := photos.Upload{ID: model.NewID(), TransactionID: model.NewID(), Content: bytes.Clone(content)}
 	if err := e.photos.Save(t.Context(), e.Operator.User, upload); err != nil {
 		t.Fatal(err)
 	}
 	e.post(e.LoadOut, "TL-1", 0, fixture.WithPhotos(upload.ID))
 
-	if !bytes.Contains(e.exportCustody("TL-1"), upload.Content) {
+	if !bytes.Contains(e.exportCustody("TL-1"), content) {
 		t.Error("the document lacks the photo")
 	}
 }
