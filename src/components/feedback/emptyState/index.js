@@ -1,9 +1,12 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStyles } from '../../../themes';
 import Button from '../../buttons/button';
 import RoundIcon from '../../lists/roundIcon';
 import AppText from '../../text/appText';
 import createStyles from './styles';
+
+// Below this height, the large icon would push the action out of view.
+const SHORT_WINDOW_HEIGHT = 700;
 
 /**
  * Fills the space of absent content with the reason and the next action.
@@ -13,9 +16,10 @@ import createStyles from './styles';
  */
 const EmptyState = ({ icon, tone, title, message, actionLabel, isActionLoading, onAction }) => {
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <RoundIcon icon={icon} tone={tone} size={104} />
+      <RoundIcon icon={icon} tone={tone} size={height < SHORT_WINDOW_HEIGHT ? 56 : 104} />
       <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
