@@ -142,6 +142,8 @@ export const visitSetupPages = async (page, server, inspectPage) => {
   await page.goto('/admin/projects');
   await inspect('projects');
   await followLink(page, 'Harbour works');
+  await openSection(page, 'Documents');
+  await inspect('documents');
   await openSection(page, 'Devices');
   await inspect('devices');
   await openSection(page, 'Audit log');
