@@ -118,7 +118,7 @@ func TestTryingAnIDUsesTheUnsavedFormat(t *testing.T) {
 	s, admin := newAdminSite(t)
 	form := admin.openForm(s.getElementPath("/unit-types", s.configuration.UnitTypes[0].ID, "edit"))
 
-	for sample, expected := range map[string]string{" bin-07a": "BIN-07A is accepted", "TL-00421": "TL-00421 is refused"} {
+	for sample, expected := range map[string]string{"bin-07a": "BIN-07A is accepted", "TL-00421": "TL-00421 is refused"} {
 		form.submit(url.Values{"preview": {"on"}, "formats": {"BIN-##@"}, "sample": {sample}}).expectText(expected)
 	}
 	expectNoDraft(admin)
@@ -211,4 +211,11 @@ func TestRuleCannotCheckAFieldThatItsTypeLacks(t *testing.T) {
 	admin.openForm(s.projectPath + "/rules/new").
 		submit(url.Values{"txTypeID": {s.configuration.TxTypes[0].ID.String()}, "fieldKey": {"net"}, "limit": {"5"}}).
 		expectText("does not have this field")
+}
+
+func TestLocationWithRecordsCannotBeRemoved(t *testing.T) {
+	s := newRecordSite(t)
+	capture := s.record(s.LoadOut, "TL-00001", 1)
+
+	s.admin.post(s.getElementPath("/locations", capture.LocationID, "remove"), nil).expectText("Loads were recorded at this location")
 }

@@ -35,7 +35,7 @@ func TestMain(m *testing.M) {
 // site is a back office with one tenant and one project.
 type site struct {
 	backoffice.Options
-	t             *testing.T
+	t             testing.TB
 	handler       http.Handler
 	tenant        model.Tenant
 	configuration *model.Configuration
@@ -46,7 +46,7 @@ type site struct {
 }
 
 // newSite publishes the soil template with the locations North pit and Landfill.
-func newSite(t *testing.T) *site {
+func newSite(t testing.TB) *site {
 	t.Helper()
 	configuration, err := projects.LoadTemplate("soil", decimal.NewFromInt(40))
 	if err != nil {
@@ -64,7 +64,7 @@ func newSite(t *testing.T) *site {
 }
 
 // newSiteWithProject publishes configuration in tenant.
-func newSiteWithProject(t *testing.T, tenant model.Tenant, configuration *model.Configuration) *site {
+func newSiteWithProject(t testing.TB, tenant model.Tenant, configuration *model.Configuration) *site {
 	t.Helper()
 	s := &site{t: t, tenant: tenant, configuration: configuration}
 	st := testdb.Open(t)
