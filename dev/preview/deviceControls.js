@@ -2,6 +2,7 @@ import { locations } from '../demo/soilProject.mjs';
 
 const STORAGE_KEY = 'deviceControls';
 const FIX_INTERVAL_MS = 2000;
+const SETTINGS_VISIT_MS = 100;
 
 /**
  * @typedef {object} DeviceControls
@@ -41,7 +42,8 @@ const applyControls = (device, controls) => {
   if (statuses.camera !== camera || statuses.location !== location) {
     Object.assign(statuses, { camera, location });
     // On a phone, permissions change in the system settings, and the user then returns to the app.
-    device.isForeground.set(true);
+    device.isForeground.set(false);
+    setTimeout(() => device.isForeground.set(true), SETTINGS_VISIT_MS);
   }
 };
 
