@@ -4,7 +4,6 @@ import (
 	"fmt"
 	"math"
 	"regexp"
-	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -171,12 +170,11 @@ func FindRefusedGeneratedID(unitType model.UnitType) string {
 	if unitType.IDPrefix == "" {
 		return ""
 	}
-	samples := []string{unitType.IDPrefix + "1-0001", unitType.IDPrefix + "12-0001", unitType.IDPrefix + "123-9999"}
-	index := slices.IndexFunc(samples, func(unitID string) bool {
-		return !rules.MatchesPattern(unitType.IDPattern, unitID)
-	})
-	if index < 0 {
-		return ""
+	// The suffix is a device number and a counter of at least 4 digits; neither has an upper bound.
+	for _, suffix := range []string{"1-0001", "12-0001", "123-0001", "1234-0001", "12345-0001", "12-10000"} {
+		if unitID := unitType.IDPrefix + suffix; !rules.MatchesPattern(unitType.IDPattern, unitID) {
+			return unitID
+		}
 	}
-	return samples[index]
+	return ""
 }

@@ -31,6 +31,7 @@ func TestValidateNamesEachProblem(t *testing.T) {
 		"it allows the unknown transaction type":      addLocation(func(l *model.Location) { l.AllowedTxTypeIDs = []model.ID{l.ID} }),
 		"“Truckload”: the ID pattern “TL-(” is not":   func(c configuration) { c.UnitTypes[0].IDPattern = "TL-(" },
 		"would create IDs such as XX1-0001":           func(c configuration) { c.UnitTypes[0].IDPrefix = "XX" },
+		"would create IDs such as TL-1234-0001":       func(c configuration) { c.UnitTypes[0].IDPattern = `TL-\d{1,3}-\d+` },
 		"the code “LOAD_OUT” is used twice":           func(c configuration) { c.TxTypes[1].Code = "LOAD_OUT" },
 		"the field key “gross” is used twice":         func(c configuration) { c.TxTypes[0].Fields[2].Key = "gross" },
 		"required photos is not between 0 and 5":      func(c configuration) { c.TxTypes[0].PhotoMin = 6 },
