@@ -11,6 +11,7 @@ import {
   setConnection,
   typeText,
 } from '../renderApp';
+import { pressSyncNow } from './pressSyncNow';
 import { recordEachState, recordRejectedItem } from './records';
 
 const UNIT_ID = /^TL-\d+$/;
@@ -35,9 +36,8 @@ const openQueueWithBacklog = (unitIds) =>
 test('acceptance check 4: "Sync now" sends 3 pending items and their photos get remote handles', async () => {
   const { server, store } = await openQueueWithBacklog(['TL-10001', 'TL-10002', 'TL-10003']);
   await screen.findByRole('checkbox', { name: 'Pending, 3' });
-  server.isOffline = false;
 
-  await pressButton('Sync now');
+  await pressSyncNow(server);
 
   expect(await screen.findByText('3 records sent')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Sent, 3' })).toBeOnTheScreen();
@@ -73,9 +73,8 @@ test('a sync in progress shows its position', async () => {
     releaseRequests = resolve;
   });
   server.beforeRequest = ({ operation }) => operation === 'uploadPhoto' && release;
-  server.isOffline = false;
 
-  await pressButton('Sync now');
+  await pressSyncNow(server);
 
   expect(await screen.findByRole('progressbar', { name: 'Sending 1 of 2' })).toBeOnTheScreen();
   await act(async () => releaseRequests());

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { txTypes } from '../../fakes/api';
+import { pressSyncNow } from '../queue/pressSyncNow';
 import { openTab, pressButton, renderSignedInApp, typeText } from '../renderApp';
 
 const recordTwoItems = async (phone) => {
@@ -42,9 +43,8 @@ test('"Sync now" in the warning sends the items and removes the typed confirmati
       Object.assign(phone.server, { isOffline: true });
     },
   });
-  server.isOffline = false;
 
-  await pressButton('Sync now');
+  await pressSyncNow(server);
 
   expect(await screen.findByRole('button', { name: 'Sign out and erase' })).toBeEnabled();
   expect(server.transactions.size).toBe(2);
