@@ -87,11 +87,30 @@ test('forms on hold and missing GPS', async ({ openPhone }) => {
   await savePhoneScreenshots(page, 'capture-waiting-for-gps');
 });
 
+test('device faults', async ({ openPhone }) => {
+  const { page } = await openPhone(atNorthPit);
+  await fillForm(page, { type: 'Weigh', texts: { 'Unit ID': 'TL-32910', ...weights } });
+  await page.evaluate(() => {
+    window.device.storage.isFull = true;
+    window.device.camera.isAvailable = false;
+  });
+  await pressButton(page, 'Save weigh');
+  await savePhoneScreenshots(page, 'capture-storage-full');
+  await pressButton(page, /^Scan$/);
+  await savePhoneScreenshots(page, 'capture-no-camera');
+});
+
 test('permissions refused', async ({ openPhone }) => {
   const phone = await openPhone({ username: atNorthPit.username });
   await phone.setControls({ cameraPermission: 'blocked', locationPermission: 'blocked' });
   await phone.chooseLocation(locations.northPit);
   await savePhoneScreenshots(phone.page, 'capture-permissions');
+
+  await fillForm(phone.page, { type: 'Weigh' });
+  await pressButton(phone.page, 'Batch');
+  await fillForm(phone.page, { texts: { 'Gross weight per unit': '1', 'Tare per unit': '0' } });
+  await pressButton(phone.page, 'Start scanning');
+  await savePhoneScreenshots(phone.page, 'batch-permissions');
 });
 
 test('receive', async ({ openPhone }) => {
