@@ -159,6 +159,8 @@ func TestRollupsStayExactWhenTheTimeZoneChangesDuringIngest(t *testing.T) {
 	var clients sync.WaitGroup
 
 	clients.Go(func() { h.postConcurrently(requests) })
+	// A failed Publish ends the test, which must not happen while the clients can still report.
+	defer clients.Wait()
 	for _, zone := range []string{"Australia/Perth", "UTC", "Pacific/Honolulu"} {
 		h.Configuration.Project.TimeZone = zone
 		h.Publish()

@@ -41,8 +41,9 @@ func (s *Store) WriteChains(ctx context.Context, tenantID model.ID, operation fu
 // LockProjects returns those of projectIDs that exist. No new version of them is published
 // until the commit, so the rollups cannot change their time zone meanwhile.
 func (w *ChainWriter) LockProjects(ctx context.Context, projectIDs []model.ID) (map[model.ID]model.Project, error) {
+	// On a small table MySQL may scan the index on updated_at, which deadlocks with a publisher.
 	projects, err := selectByIDs[model.Project](ctx, w.tx,
-		`SELECT `+projectColumns+` FROM projects WHERE tenant_id = ? AND id IN (?) LOCK IN SHARE MODE`,
+		`SELECT `+projectColumns+` FROM projects FORCE INDEX (PRIMARY) WHERE tenant_id = ? AND id IN (?) LOCK IN SHARE MODE`,
 		w.tenantID, projectIDs)
 	if err != nil {
 		return nil, wrapError("lock projects", err)
