@@ -17,16 +17,12 @@ type Chains map[model.UnitKey][]*model.Transaction
 
 // ListChain returns the transactions of one unit, in no particular order, without an access check.
 func (s *Store) ListChain(ctx context.Context, tenantID model.ID, key model.UnitKey) ([]*model.Transaction, error) {
-	chains, err := s.ListChains(ctx, tenantID, []model.UnitKey{key})
+	chains, err := selectChains(ctx, s.db, transactionColumns, tenantID, []model.UnitKey{key})
 	return chains[key], err
 }
 
-// ListChains returns the transactions of distinct units without an access check.
-func (s *Store) ListChains(ctx context.Context, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
-	return selectChains(ctx, s.db, transactionColumns, tenantID, keys)
-}
-
-// ListFlowChains is ListChains with only the fields that provenance reads.
+// ListFlowChains returns the transactions of distinct units, with only the fields that provenance
+// reads and without an access check.
 func (s *Store) ListFlowChains(ctx context.Context, tenantID model.ID, keys []model.UnitKey) (Chains, error) {
 	return selectChains(ctx, s.db, `id, project_id, config_version, location_id, unit_id, unit_type_id, stockpile_unit_id,
 		previous_transaction_id, tx_kind, effective_at, quantity, quantity_unit, is_voided`, tenantID, keys)
