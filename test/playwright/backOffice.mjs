@@ -92,7 +92,8 @@ export const expectAccessiblePage = async (page, name) => {
   ]) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ ...viewport, width });
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The default mode opens a second page for each run, to reach frames; the back office has none.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const findings = violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html }) => `${id}: ${html}`),
     );

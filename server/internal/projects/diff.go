@@ -49,8 +49,11 @@ func (c Change) String() string {
 	}
 	var properties []string
 	for _, property := range c.Properties {
-		properties = append(properties,
-			fmt.Sprintf("%s from %s to %s", property.Label, cmp.Or(property.Before, "none"), cmp.Or(property.After, "none")))
+		text := fmt.Sprintf("%s from %s to %s", property.Label, cmp.Or(property.Before, "none"), cmp.Or(property.After, "none"))
+		if property.After == c.Name {
+			text = fmt.Sprintf("was “%s”", property.Before)
+		}
+		properties = append(properties, text)
 	}
 	return line + ": " + strings.Join(properties, "; ")
 }

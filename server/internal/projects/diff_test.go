@@ -29,7 +29,7 @@ func TestDiffDescribesExactlyWhatChanged(t *testing.T) {
 			c.Locations = append(c.Locations, model.Location{ID: model.NewID(), Name: "Pit"})
 		},
 		"Removed rule “The unit must be In transit”": func(c configuration) { c.Rules = c.Rules[1:] },
-		"Changed status “On the road”: Label from In transit to On the road": func(c configuration) {
+		"Changed status “On the road”: was “In transit”": func(c configuration) {
 			c.Statuses[2].Label = "On the road"
 		},
 		"Changed field “Load out: Tare”: Maximum from none to 20": func(c configuration) {

@@ -76,6 +76,10 @@
   grid-template-columns: fit-content(45%) minmax(0, 1fr);
   gap: 8px 24px;
 }
+.columns > .details {
+  grid-template-columns: 8rem minmax(0, 1fr);
+  align-content: start;
+}
 .details dt {
   color: var(--muted-text);
 }

@@ -49,6 +49,10 @@
 .sidebar:popover-open {
   display: flex;
 }
+/* A tap beside the open menu only closes it. */
+.sidebar:popover-open + main {
+  pointer-events: none;
+}
 .sidebar::backdrop,
 dialog::backdrop {
   background: var(--scrim);

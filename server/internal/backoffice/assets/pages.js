@@ -52,7 +52,7 @@ const copyInputValue = async (event) => {
 const warnAboutUnsavedInput = (form) => {
   const preventUnload = (event) => event.preventDefault();
   form.addEventListener('input', ({ target }) => {
-    if (!target.closest('[data-preview-only]'))
+    if (!target.closest('[data-auxiliary]'))
       window.addEventListener('beforeunload', preventUnload);
   });
   form.addEventListener('submit', () => window.removeEventListener('beforeunload', preventUnload));
@@ -65,6 +65,11 @@ const filterChoices = ({ target }) => {
   for (const choice of target.closest('fieldset').querySelectorAll('.choice')) {
     choice.hidden = !choice.textContent.toLowerCase().includes(query);
   }
+};
+
+// Enter, which a barcode scanner also types, must not submit from an input within data-auxiliary.
+const preventImplicitSubmission = (event) => {
+  if (event.key === 'Enter' && event.target.matches('[data-auxiliary] input')) event.preventDefault();
 };
 
 // A second click on a slow connection would add the same thing twice.
@@ -82,6 +87,7 @@ const labelTables = () => document.querySelectorAll('.table').forEach(labelTable
 labelTables();
 document.addEventListener('previewupdate', labelTables);
 document.addEventListener('input', filterChoices);
+document.addEventListener('keydown', preventImplicitSubmission);
 document.addEventListener('submit', preventRepeatedSubmission);
 document.querySelectorAll('form[data-warn-unsaved]').forEach(warnAboutUnsavedInput);
 for (const form of document.forms) {

@@ -40,12 +40,6 @@ const enablePreview = (form) => {
     preview.querySelector('button')?.setAttribute('disabled', '');
     timeoutId = setTimeout(updatePreview, DEBOUNCE_MS);
   });
-  // Enter, which a barcode scanner also types, must not submit from an input that only feeds the preview.
-  form.addEventListener('keydown', (event) => {
-    if (event.key === 'Enter' && event.target.closest('[data-preview-only]')) {
-      event.preventDefault();
-    }
-  });
 };
 
 document.querySelectorAll('form[data-preview]').forEach(enablePreview);

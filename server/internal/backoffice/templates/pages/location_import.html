@@ -8,7 +8,7 @@
 <form class="form wide" method="post" enctype="multipart/form-data" data-preview>
   <div class="form">
     {{template "input" .Form.Field "file" "Excel or CSV file" | type "file" | hint "One row for each location, with its name, latitude and longitude. Up to 10,000 rows and 20 MB."}}
-    <div class="field-row" data-preview-only>
+    <div class="field-row" data-auxiliary>
       {{template "select" .Form.Field "defaultKind" "Kind, where the file gives none" | options .Data.Kinds}}
       {{template "input" .Form.Field "defaultRadius" "Radius in metres, where the file gives none" | inputMode "numeric"}}
     </div>

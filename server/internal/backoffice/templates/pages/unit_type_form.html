@@ -18,7 +18,7 @@
     </div>
     {{template "checkbox" .Form.Field "usesPattern" "Advanced: use a regular expression instead"}}
     {{template "input" .Form.Field "idPrefix" "For loads without a label, new IDs start with" | optional | hint "With TL-, phone 12 creates TL-12-0001, TL-12-0002 and so on."}}
-    <div data-preview-only>{{template "input" .Form.Field "sample" "Try an ID" | hint "Type or scan one of your labels."}}</div>
+    <div data-auxiliary>{{template "input" .Form.Field "sample" "Try an ID" | hint "Type or scan one of your labels."}}</div>
     <div id="preview" role="status">
       {{- with .Data.Sample}}
       {{- if .IsMatch}}<div class="notice success">{{icon "circle-check"}}<p><code>{{.UnitID}}</code> is accepted.</p></div>

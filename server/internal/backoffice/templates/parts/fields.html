@@ -42,7 +42,7 @@
 <fieldset class="field">
   <legend class="field-label">{{template "field-label" .}}</legend>
   {{- if gt (len .Options) 12}}
-  <input class="input" type="search" placeholder="Search" aria-label="Search in {{.Label}}" data-filter-choices>
+  <div data-auxiliary><input class="input" type="search" placeholder="Search" aria-label="Search in {{.Label}}" data-filter-choices></div>
   {{- end}}
   <div class="choices">{{template "choices" . | type "checkbox"}}</div>
   {{template "field-notes" .}}
