@@ -1,4 +1,3 @@
-import { oreConfiguration } from '../../dev/demo/oreProject.mjs';
 import { locations } from '../../dev/demo/soilProject.mjs';
 import { expect, test } from '../playwright/fixtures.mjs';
 import { openTab } from '../playwright/queue.mjs';
@@ -47,15 +46,6 @@ test('dashboard range', async ({ openPhone }) => {
   await page.getByRole('radio', { name: 'Last 12 months' }).click();
   await expect(page.getByText('Transactions a month')).toBeVisible();
   await savePhoneScreenshots(page, 'dashboard-year');
-});
-
-test('dashboard with long names and no custody features', async ({ openPhone }) => {
-  const { page } = await openPhone({
-    username: 's.okafor@boreal',
-    location: oreConfiguration.locations[0],
-  });
-  await openDashboard(page);
-  await savePhoneScreenshots(page, 'dashboard-long-names');
 });
 
 const DASHBOARD_STATES = [

@@ -1,12 +1,4 @@
-const SERIES_COLORS = [
-  'primary',
-  'chartLight',
-  'accent',
-  'success',
-  'inputBorder',
-  'warning',
-  'text',
-];
+const SERIES_COLORS = ['primary', 'chartLight', 'accent', 'success', 'inputBorder', 'text', 'wave'];
 
 /**
  * Returns the color token of a chart's series. Colors repeat, so a series also needs its label.

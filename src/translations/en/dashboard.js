@@ -1,6 +1,6 @@
 export default {
   offline: 'Connect once to load the figures. They are then kept on this phone.',
-  stamp: 'Figures for %{range}, as of %{time}.',
+  stamp: 'Figures for %{range}, as of %{time}',
   emptyTitle: 'Nothing recorded in this period',
   emptyAction: 'Change the dates',
   presets: {

@@ -35,7 +35,7 @@ export default {
     goBack: 'Go back',
   },
   step: {
-    destination: 'To %{location}',
+    destination: 'To',
     intoUnit: 'Into %{unitId}',
     fromUnit: 'From %{unitId}',
     refusal: 'Refused: %{reason}',
@@ -47,8 +47,8 @@ export default {
     author: 'Recorded by',
     receivedAt: 'Reached the server',
     corrections: {
-      amend: 'Corrected by %{name}, %{time}: %{reason}',
-      void: 'Voided by %{name}, %{time}: %{reason}',
+      amend: 'Corrected by %{name} · %{time}\n%{reason}',
+      void: 'Voided by %{name} · %{time}\n%{reason}',
     },
   },
   provenance: {

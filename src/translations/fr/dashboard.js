@@ -25,9 +25,9 @@ export default {
   transit: {
     count: {
       one: '%{count} en route, depuis %{duration}',
-      other: '%{count} en route, depuis %{duration} au plus',
+      other: '%{count} en route, jusqu’à %{duration}',
     },
-    many: 'Plus de %{count} en route, depuis %{duration} au plus',
+    many: 'Plus de %{count} en route, jusqu’à %{duration}',
   },
   status: {
     title: 'Unités par état',

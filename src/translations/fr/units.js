@@ -34,7 +34,7 @@ export default {
     goBack: 'Revenir',
   },
   step: {
-    destination: 'Vers %{location}',
+    destination: 'Vers',
     intoUnit: 'Vers %{unitId}',
     fromUnit: 'Depuis %{unitId}',
     refusal: 'Refus : %{reason}',
@@ -46,8 +46,8 @@ export default {
     author: 'Saisie par',
     receivedAt: 'Reçue par le serveur',
     corrections: {
-      amend: 'Corrigée par %{name}, %{time} : %{reason}',
-      void: 'Annulée par %{name}, %{time} : %{reason}',
+      amend: 'Corrigée par %{name} · %{time}\n%{reason}',
+      void: 'Annulée par %{name} · %{time}\n%{reason}',
     },
   },
   provenance: {

@@ -1,8 +1,12 @@
 import { AppError } from '../../../src/domain';
 import { accountOperations } from './accountOperations';
+import { anomalyOperations } from './anomalyOperations';
 import { configuration, otherConfiguration, users } from './configuration';
+import { dashboardOperations } from './dashboardOperations';
 import { createServerError } from './errors';
+
 import { transactionOperations } from './transactionOperations';
+import { unitOperations } from './unitOperations';
 
 export * from './configuration';
 export { createServerError };
@@ -71,12 +75,20 @@ export const createFakeApi = (data = {}) => {
     beforeResponse: () => {},
 
     /** By name: `(parameters, { server, user, session }) => response`. */
-    operations: { ...accountOperations, ...transactionOperations },
+    operations: {
+      ...accountOperations,
+      ...transactionOperations,
+      ...unitOperations,
+      ...anomalyOperations,
+      ...dashboardOperations,
+    },
     configurations: copyJson(data.configurations ?? [configuration, otherConfiguration]),
     users: copyJson(data.users ?? Object.values(users)),
     sessions: [],
     transactions: new Map(),
     rejectedTransactions: [],
+    /** A test adds them; each has its `history`. */
+    anomalies: [],
     photos: new Map(),
     unitChanges: [],
     requests: [],

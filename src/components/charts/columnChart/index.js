@@ -11,7 +11,7 @@ const CHART_HEIGHT = 128;
 const PLOT_TOP = 8;
 const PLOT_BOTTOM = 106;
 const TICK_COUNT = 3;
-const DIGIT_WIDTH = 7;
+const DIGIT_WIDTH = 8;
 const AXIS_GAP = 8;
 const MAX_COLUMN_WIDTH = 36;
 

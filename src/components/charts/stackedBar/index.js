@@ -17,11 +17,18 @@ const MIN_SEGMENT_WIDTH = 6;
 
 const layOutSegments = (segments, total, width) => {
   const scale = scaleLinear([0, total], [0, width - segments.length * MIN_SEGMENT_WIDTH]);
+  // The largest share takes the first color.
+  const largestFirst = [...segments].sort((a, b) => b.value - a.value);
   let nextX = 0;
-  return segments.map((segment, index) => {
+  return segments.map((segment) => {
     const x = nextX;
     nextX += MIN_SEGMENT_WIDTH + scale(segment.value);
-    return { ...segment, x, width: nextX - x, color: getSeriesColor(index) };
+    return {
+      ...segment,
+      x,
+      width: nextX - x,
+      color: getSeriesColor(largestFirst.indexOf(segment)),
+    };
   });
 };
 

@@ -15,15 +15,17 @@ const MAX_FONT_SCALE = 1.3;
 
 /**
  * The band at the top of a screen. `subtitle` is the small line above the title, and `children`
- * (search, chips) go below it.
+ * (search, chips) go below it. With `isRightWrappable`, `right` moves below a title that it would squeeze.
  * @param {{ title: string, subtitle?: string, isTitleUnitId?: boolean, onBack?: () => void,
  *   onClose?: () => void, onTitlePress?: () => void, titleActionLabel?: string,
+ *   isRightWrappable?: boolean,
  *   right?: import('react').ReactNode, children?: import('react').ReactNode }} props
  */
 const Header = ({
   title,
   subtitle,
   isTitleUnitId = false,
+  isRightWrappable = false,
   onBack,
   onClose,
   onTitlePress,
@@ -36,6 +38,7 @@ const Header = ({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  const titlesStyle = [styles.titles, isRightWrappable ? styles.naturalWidth : styles.fill];
   const titles = (
     <>
       {Boolean(subtitle) && (
@@ -77,18 +80,20 @@ const Header = ({
         {onClose && (
           <IconButton icon={X} label={t('common.close')} style={styles.leading} onPress={onClose} />
         )}
-        {onTitlePress ? (
-          <Touchable
-            aria-label={[title, titleActionLabel].filter(Boolean).join(', ')}
-            style={styles.titles}
-            onPress={onTitlePress}
-          >
-            {titles}
-          </Touchable>
-        ) : (
-          <View style={styles.titles}>{titles}</View>
-        )}
-        {right}
+        <View style={[styles.content, isRightWrappable && styles.wrappingContent]}>
+          {onTitlePress ? (
+            <Touchable
+              aria-label={[title, titleActionLabel].filter(Boolean).join(', ')}
+              style={titlesStyle}
+              onPress={onTitlePress}
+            >
+              {titles}
+            </Touchable>
+          ) : (
+            <View style={titlesStyle}>{titles}</View>
+          )}
+          {right}
+        </View>
       </View>
       {children}
     </View>

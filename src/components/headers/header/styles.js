@@ -10,7 +10,11 @@ export default (theme) =>
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing(2) },
     leading: { marginLeft: -theme.spacing(3), marginRight: -theme.spacing(2) },
-    titles: { flex: 1, justifyContent: 'center', minHeight: theme.sizes.touchTarget },
+    content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: theme.spacing(2) },
+    wrappingContent: { flexWrap: 'wrap' },
+    fill: { flex: 1 },
+    naturalWidth: { flexGrow: 1, maxWidth: '100%' },
+    titles: { justifyContent: 'center', minHeight: theme.sizes.touchTarget },
     titleLine: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing(1) },
     title: { flexShrink: 1 },
   });

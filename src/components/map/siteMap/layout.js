@@ -1,5 +1,5 @@
 import { computeDistanceM } from '../../../domain';
-import { getBoundingBox, getDistance, interpolatePoint } from './geometry';
+import { areOverlapping, getBoundingBox, getDistance, interpolatePoint } from './geometry';
 import { layOutLabels } from './labels';
 import { layOutMarkers } from './markers';
 import { computeScaleBar, createProjection } from './projection';
@@ -10,6 +10,8 @@ import { computeScaleBar, createProjection } from './projection';
 const MIN_SITE_RADIUS = 7;
 const SITE_MARGIN = 5;
 const LINE_SAMPLE_SPACING = 8;
+const SCALE_BAR_MARGIN = 14;
+const SCALE_TEXT_WIDTH = 48;
 
 // At the scale of a haul a site is smaller than a marker. Its circle grows to enclose the markers
 // that were recorded inside it, and only those.
@@ -47,6 +49,22 @@ const sampleLine = ({ from, to }) => {
   );
 };
 
+// The scale bar takes the bottom left corner, or the bottom right one if only that is free.
+const layOutScaleBar = ({ metersPerPixel }, shapes, size) => {
+  const { lengthM, width } = computeScaleBar(metersPerPixel);
+  const boxWidth = Math.max(width, SCALE_TEXT_WIDTH);
+  const y = size.height - SCALE_BAR_MARGIN;
+  const candidates = [SCALE_BAR_MARGIN, size.width - SCALE_BAR_MARGIN - boxWidth].map((x) => ({
+    lengthM,
+    width,
+    x,
+    y,
+    box: { x: x + boxWidth / 2, y: y - 11, width: boxWidth + 8, height: 28 },
+  }));
+  const isFree = ({ box }) => !shapes.some((shape) => areOverlapping(getBoundingBox(shape), box));
+  return candidates.find(isFree) ?? candidates[0];
+};
+
 /**
  * Computes everything that the map draws, in points from its top left corner.
  * @param {{ points: MapPoint[], sites: Site[], distanceLabel?: string,
@@ -62,7 +80,7 @@ export const layOutMap = ({ points, sites, distanceLabel, size }) => {
   const segments = listSegments(markers);
   const hasDistanceLine = Boolean(distanceLabel) && circles.length > 0 && markers.length > 0;
   const distanceLine = hasDistanceLine ? { from: circles[0], to: markers[0] } : null;
-  const scaleBar = { ...computeScaleBar(projection.metersPerPixel), x: 16, y: size.height - 14 };
+  const scaleBar = layOutScaleBar(projection, [...circles, ...markers], size);
   const north = { x: size.width - 22, y: 26 };
 
   const anchors = [...circles];
@@ -72,11 +90,7 @@ export const layOutMap = ({ points, sites, distanceLabel, size }) => {
   }
   const labels = layOutLabels({
     anchors,
-    obstacles: [
-      ...markers.map(getBoundingBox),
-      { ...north, width: 20, height: 40 },
-      { x: scaleBar.x + 40, y: scaleBar.y - 10, width: 88, height: 28 },
-    ],
+    obstacles: [...markers.map(getBoundingBox), { ...north, width: 20, height: 40 }, scaleBar.box],
     lineBoxes: (distanceLine ? [distanceLine] : segments).flatMap(sampleLine),
     size,
   });

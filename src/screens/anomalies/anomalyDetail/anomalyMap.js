@@ -1,6 +1,6 @@
 import SiteMap from '../../../components/map/siteMap';
 import { getAnomalyTone } from '../../../constants/anomalies';
-import { findById } from '../../../domain';
+import { computeDistanceM, findById } from '../../../domain';
 import { useLabels } from '../../../hooks/useLabels';
 import { useTranslation } from '../../../translations';
 
@@ -13,17 +13,20 @@ const AnomalyMap = ({ anomaly, transaction }) => {
   const { configuration } = useLabels(transaction.configVersion);
   const { lat, lng, locationId } = transaction;
   const { distanceM, destinationLocationId, expectedLocationId } = anomaly.measurement;
-  const siteIds = new Set([locationId, destinationLocationId, expectedLocationId]);
+  const destinationId = destinationLocationId ?? expectedLocationId;
+  const sites = [...new Set([destinationId, locationId])]
+    .map((id) => findById(configuration.locations, id))
+    .filter(Boolean);
+  const points =
+    typeof lat === 'number' ? [{ lat, lng, label: '!', tone: getAnomalyTone(anomaly) }] : [];
 
-  return (
-    <SiteMap
-      points={
-        typeof lat === 'number' ? [{ lat, lng, label: '!', tone: getAnomalyTone(anomaly) }] : []
-      }
-      sites={[...siteIds].map((id) => findById(configuration.locations, id)).filter(Boolean)}
-      distanceLabel={distanceM === undefined ? undefined : formatDistance(distanceM)}
-    />
-  );
+  // The line ends where the unit should be: at its destination, or inside its site.
+  const hasLine = points.length > 0 && sites.length > 0 && Boolean(destinationId ?? distanceM);
+  const distanceLabel = hasLine
+    ? formatDistance(distanceM ?? computeDistanceM(points[0], sites[0]))
+    : undefined;
+
+  return <SiteMap points={points} sites={sites} distanceLabel={distanceLabel} />;
 };
 
 export default AnomalyMap;

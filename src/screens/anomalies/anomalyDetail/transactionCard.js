@@ -6,6 +6,7 @@ import Card from '../../../components/cards/card';
 import RoundIcon from '../../../components/lists/roundIcon';
 import PhotoStrip from '../../../components/photos/photoStrip';
 import AppText from '../../../components/text/appText';
+import InlineList from '../../../components/text/inlineList';
 import { getTransactionIcon } from '../../../constants/icons';
 import { ROUTES } from '../../../constants/routes';
 import { findById } from '../../../domain';
@@ -15,8 +16,6 @@ import { useTranslation } from '../../../translations';
 import createStyles from './styles';
 
 const PHOTO_SIZE = 56;
-
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
 
 /**
  * The transaction of an anomaly, with its photos. It opens the unit's chain.
@@ -31,18 +30,15 @@ const TransactionCard = ({ transaction }) => {
   const { unitId, txTypeId, quantity, gpsAccuracyM, photoIds } = transaction;
   const txType = findById(labels.configuration.txTypes, txTypeId);
 
-  const lines = [
-    joinParts([
-      labels.getTxTypeName(txTypeId),
-      typeof quantity === 'number' && formatQuantity(quantity, transaction.quantityUnit),
-      transaction.userName,
-    ]),
-    joinParts([
-      labels.getLocationName(transaction.locationId),
-      formatDateTime(transaction.effectiveAt),
-      typeof gpsAccuracyM === 'number' &&
-        t('units.gpsAccuracy', { accuracy: formatDistance(gpsAccuracyM) }),
-    ]),
+  const recordParts = [
+    labels.getTxTypeName(txTypeId),
+    typeof quantity === 'number' && formatQuantity(quantity, transaction.quantityUnit),
+    transaction.userName,
+  ];
+  const positionParts = [
+    formatDateTime(transaction.effectiveAt),
+    typeof gpsAccuracyM === 'number' &&
+      t('units.gpsAccuracy', { accuracy: formatDistance(gpsAccuracyM) }),
   ];
 
   return (
@@ -56,9 +52,9 @@ const TransactionCard = ({ transaction }) => {
           {photoIds.length !== 1 && <RoundIcon icon={getTransactionIcon(txType)} />}
           <View style={styles.linkTexts}>
             <AppText variant="unitId">{unitId}</AppText>
-            <AppText variant="caption" color="mutedText">
-              {lines.join('\n')}
-            </AppText>
+            <InlineList parts={recordParts} />
+            <InlineList parts={[labels.getLocationName(transaction.locationId)]} />
+            <InlineList parts={positionParts} />
           </View>
           <ChevronRight size={20} color={colors.primary} />
         </Touchable>

@@ -1,8 +1,8 @@
 import { startOfDay } from 'date-fns/startOfDay';
 import { useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useRefetchOnReturn } from '../../../hooks/useRefresh';
-import { selectProject } from '../../../redux';
+import { selectProject, serverApi } from '../../../redux';
 import { listPageItems, useListAnomaliesInfiniteQuery } from '../../../redux/reviewApi';
 
 const DEFAULT_FILTERS = { status: 'open' };
@@ -21,13 +21,15 @@ const insertDayHeadings = (anomalies) => {
 
 /** Loads the anomalies that match the filters, under their day. An undefined filter matches all. */
 export const useAnomalyListController = () => {
+  const dispatch = useDispatch();
   const projectId = useSelector(selectProject).id;
   const [filtersByProject, setFiltersByProject] = useState({});
   const filters = filtersByProject[projectId] ?? DEFAULT_FILTERS;
   const setFilters = (nextFilters) => setFiltersByProject({ [projectId]: nextFilters });
 
   const query = useListAnomaliesInfiniteQuery({ project: projectId, grouped: true, ...filters });
-  useRefetchOnReturn(query.refetch);
+  // The tag also refetches the count on the tab.
+  useRefetchOnReturn(() => dispatch(serverApi.util.invalidateTags(['Anomalies'])));
   const items = useMemo(
     () => insertDayHeadings(listPageItems(query.currentData)),
     [query.currentData],

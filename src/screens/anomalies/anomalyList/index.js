@@ -8,7 +8,7 @@ import SyncIndicator from '../../../components/headers/syncIndicator';
 import Screen from '../../../components/layout/screen';
 import PagedList from '../../../components/lists/pagedList';
 import SectionBand from '../../../components/lists/sectionBand';
-import { useNow } from '../../../hooks/useNow';
+import { useTodayStart } from '../../../hooks/useTodayStart';
 import { useTranslation } from '../../../translations';
 import AnomalyRow from '../anomalyRow';
 import { useAnomalyListController } from './controller';
@@ -16,7 +16,7 @@ import FilterChips from './filterChips';
 
 const DayBand = ({ dayStart }) => {
   const { formatDay } = useTranslation();
-  return <SectionBand title={formatDay(dayStart, useNow())} />;
+  return <SectionBand title={formatDay(dayStart, useTodayStart())} />;
 };
 
 const getItemType = ({ anomaly }) => (anomaly ? 'anomaly' : 'day');

@@ -64,7 +64,6 @@ const Figures = ({
 
 /** The project's figures over a date range. */
 const DashboardScreen = () => {
-  const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const controller = useDashboardController();
   const { query, dashboard, preset, range, today, isChoosingRange, setIsChoosingRange } =
@@ -76,13 +75,14 @@ const DashboardScreen = () => {
     <Screen
       header={
         <Header
+          isRightWrappable
           title={t('tabs.dashboard')}
           right={
             <Chip
               icon={Calendar}
               label={rangeLabel}
               aria-label={`${t('dashboard.range.title')}, ${rangeLabel}`}
-              style={styles.rangeChip}
+
               onPress={() => setIsChoosingRange(true)}
             />
           }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
 import Chip from '../../../components/buttons/chip';
+import ChipRow from '../../../components/buttons/chipRow';
 import FieldError from '../../../components/inputs/fieldError';
 import BottomSheet from '../../../components/modals/bottomSheet';
 import AppText from '../../../components/text/appText';
@@ -65,6 +66,27 @@ const RangeSheet = ({ preset, range, today, timeZone, onChoose, onClose }) => {
   const { t } = useTranslation();
   const [customRange, setCustomRange] = useState(preset ? null : range);
 
+  const presetChips = RANGE_PRESETS.map((name) => (
+    <Chip
+      key={name}
+      isOutlined
+      role="radio"
+      label={t(`dashboard.presets.${name}`)}
+      isSelected={!customRange && name === preset}
+      onPress={() => onChoose({ preset: name })}
+    />
+  ));
+  const customChip = (
+    <Chip
+      key="custom"
+      isOutlined
+      role="radio"
+      label={t('dashboard.range.custom')}
+      isSelected={Boolean(customRange)}
+      onPress={() => setCustomRange(customRange ?? range)}
+    />
+  );
+
   return (
     <BottomSheet
       isVisible
@@ -80,26 +102,17 @@ const RangeSheet = ({ preset, range, today, timeZone, onChoose, onClose }) => {
         )
       }
     >
-      <View role="radiogroup" style={styles.presets}>
-        {RANGE_PRESETS.map((name) => (
-          <Chip
-            key={name}
-            isOutlined
-            role="radio"
-            label={t(`dashboard.presets.${name}`)}
-            isSelected={!customRange && name === preset}
-            onPress={() => onChoose({ preset: name })}
-          />
-        ))}
-        <Chip
-          isOutlined
-          role="radio"
-          label={t('dashboard.range.custom')}
-          isSelected={Boolean(customRange)}
-          onPress={() => setCustomRange(customRange ?? range)}
-        />
-      </View>
-      {customRange && <CustomRange range={customRange} today={today} onChange={setCustomRange} />}
+      {customRange ? (
+        <>
+          {/* One line of presets leaves room for the picker on a small phone. */}
+          <ChipRow role="radiogroup">{[customChip, ...presetChips]}</ChipRow>
+          <CustomRange range={customRange} today={today} onChange={setCustomRange} />
+        </>
+      ) : (
+        <View role="radiogroup" style={styles.presets}>
+          {[...presetChips, customChip]}
+        </View>
+      )}
       <AppText variant="caption" color="mutedText">
         {t('dashboard.range.timeZone', { city: timeZone.split('/').at(-1).replaceAll('_', ' ') })}
       </AppText>

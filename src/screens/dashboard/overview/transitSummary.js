@@ -24,7 +24,7 @@ const TransitSummary = () => {
     if (!longest) return t('units.inTransit.emptyTitle');
     return t(query.hasNextPage ? 'dashboard.transit.many' : 'dashboard.transit.count', {
       count: units.length,
-      duration: formatDuration(Math.max(0, now - Date.parse(longest.statusSince))),
+      duration: formatDuration(Math.max(0, now - Date.parse(longest.dispatchedAt))),
     });
   };
 

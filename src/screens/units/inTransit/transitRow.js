@@ -17,12 +17,12 @@ const TransitRow = ({ unit, now }) => {
   const navigation = useNavigation();
   const { t, formatDuration, formatQuantity } = useTranslation();
   const { configuration, getLocationName, getQuantityUnit } = useLabels();
-  const { id, lastLocationId, destinationLocationId, dispatchedQuantity, statusSince } = unit;
+  const { id, originLocationId, destinationLocationId, dispatchedQuantity, dispatchedAt } = unit;
   const isLate = isOverdue(configuration, unit, now);
   const quantityUnit = getQuantityUnit(unit.unitTypeId);
   const hasQuantity = typeof dispatchedQuantity === 'number' && quantityUnit;
   const route = t(destinationLocationId ? 'units.route' : 'units.inTransit.noDestination', {
-    origin: getLocationName(lastLocationId),
+    origin: getLocationName(originLocationId),
     destination: getLocationName(destinationLocationId),
   });
 
@@ -32,13 +32,16 @@ const TransitRow = ({ unit, now }) => {
       icon={isLate ? Timer : Truck}
       tone={isLate ? 'danger' : 'info'}
       title={id}
-      subtitle={
-        hasQuantity ? `${route} · ${formatQuantity(dispatchedQuantity, quantityUnit)}` : route
+      detail={
+        hasQuantity && (
+          <AppText variant="caption">{formatQuantity(dispatchedQuantity, quantityUnit)}</AppText>
+        )
       }
+      subtitle={route}
       trailing={
         <>
           <AppText variant="label">
-            {formatDuration(Math.max(0, now - Date.parse(statusSince)))}
+            {formatDuration(Math.max(0, now - Date.parse(dispatchedAt)))}
           </AppText>
           {isLate && <Badge tone="danger" label={t('anomalies.kinds.maxGapHours')} />}
         </>

@@ -60,8 +60,9 @@ export const useUnitDetailController = () => {
   const localUnit = useLocalUnit(unitId);
   const [openStepId, setOpenStepId] = useState(null);
 
-  const isNotFound = query.error?.code === 'notFound';
-  const chain = isOnline && !query.error ? query.currentData : undefined;
+  const isOffline = !isOnline || query.error?.code === 'offline';
+  const isNotFound = !isOffline && query.error?.code === 'notFound';
+  const chain = isOffline || isNotFound ? undefined : query.currentData;
   const steps = useMemo(
     () => buildChainSteps(chain, localUnit?.transactions ?? []),
     [chain, localUnit],
@@ -75,8 +76,8 @@ export const useUnitDetailController = () => {
     unit: chain ? applyLocalStatus(chain.unit, steps, txTypes) : knownUnit,
     hasServerChain: Boolean(chain),
     isLoading: !localUnit || (isOnline && !chain && !query.error),
-    isOffline: !isOnline || query.error?.code === 'offline',
-    isNotFound: isOnline && isNotFound,
+    isOffline,
+    isNotFound,
     openStep: findById(steps, openStepId),
     setOpenStepId,
   };

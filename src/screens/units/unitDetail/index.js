@@ -14,7 +14,7 @@ import { useLabels } from '../../../hooks/useLabels';
 import { usePullToRefresh } from '../../../hooks/useRefresh';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import StatusBadge from '../statusBadge';
+import UnitBadge from '../unitBadge';
 import ChainMap from './chainMap';
 import { useUnitDetailController } from './controller';
 import Provenance from './provenance';
@@ -77,7 +77,6 @@ const Chain = ({ controller: { unitId, query, steps, hasServerChain, setOpenStep
 
 /** A unit's chain of custody: its map and its transactions in order. */
 const UnitDetailScreen = () => {
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { t } = useTranslation();
   const { getUnitTypeName } = useLabels();
@@ -92,20 +91,18 @@ const UnitDetailScreen = () => {
           isTitleUnitId
           title={unitId}
           subtitle={getUnitTypeName(unit?.unitTypeId)}
-          right={
-            unit && (
-              <View style={styles.status}>
-                <StatusBadge status={unit.status} />
-              </View>
-            )
-          }
+          isRightWrappable
+          right={unit && <UnitBadge unit={unit} />}
           onBack={navigation.goBack}
         />
       }
     >
       {isLoading && <SkeletonList />}
       {!isLoading && (isOffline || (hasSteps && !isNotFound)) && (
-        <StaleBanner query={query} message={t('units.detail.localOnly')} />
+        <StaleBanner
+          query={query}
+          message={controller.hasServerChain ? undefined : t('units.detail.localOnly')}
+        />
       )}
       {!isLoading &&
         (hasSteps ? <Chain controller={controller} /> : <EmptyChain controller={controller} />)}

@@ -25,7 +25,8 @@ const Origins = ({ origins, quantityUnit }) => {
   const bars = origins.map(({ locationId, quantity, percent }, index) => ({
     id: locationId ?? 'unknown',
     label: locationId ? getLocationName(locationId) : t('units.provenance.unknownOrigin'),
-    detail: formatQuantity(quantity, quantityUnit),
+    // A share is a proportion of mixed material, so it is no more precise than a weighing.
+    detail: formatQuantity(quantity.toFixed(2), quantityUnit),
     value: percent,
     valueText: formatPercent(percent),
     color: locationId ? getSeriesColor(index) : 'inputBorder',

@@ -9,6 +9,7 @@ import SyncBadge from '../../../components/feedback/syncBadge';
 import PhotoStrip from '../../../components/photos/photoStrip';
 import SignatureDrawing from '../../../components/signature/signatureDrawing';
 import AppText from '../../../components/text/appText';
+import InlineList from '../../../components/text/inlineList';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import StepNotes from './stepNotes';
@@ -47,14 +48,21 @@ const StepSummary = ({ transaction: { syncState, syncError, isVoided, isLateEntr
           )}
         </View>
       </View>
-      <AppText variant="caption" color="mutedText">
-        {[text.locationName, text.time, text.authorName].join(' · ')}
-      </AppText>
-      {Boolean(text.valuesSummary) && (
-        <AppText variant="caption" numberOfLines={3}>
-          {text.valuesSummary}
-        </AppText>
-      )}
+      <InlineList parts={[text.locationName, text.time, text.authorName]} />
+      <View style={styles.entries}>
+        {text.entries.map(({ key, label, value }) => (
+          <AppText
+            key={key}
+            variant="caption"
+            color="mutedText"
+            numberOfLines={3}
+            style={styles.entry}
+          >
+            {`${label} `}
+            <AppText variant="captionStrong">{value}</AppText>
+          </AppText>
+        ))}
+      </View>
     </View>
   );
 };

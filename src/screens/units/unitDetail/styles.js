@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 
 export default (theme) =>
   StyleSheet.create({
-    status: { maxWidth: '42%' },
     listHeader: { marginBottom: theme.spacing(4) },
     provenance: {
       gap: theme.spacing(3),
@@ -61,6 +60,8 @@ export default (theme) =>
       maxWidth: '100%',
       marginLeft: 'auto',
     },
+    entries: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing(3) },
+    entry: { maxWidth: '100%' },
     struck: { textDecorationLine: 'line-through' },
     signature: {
       flexDirection: 'row',

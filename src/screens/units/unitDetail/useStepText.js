@@ -30,6 +30,12 @@ export const useStepText = (transaction) => {
     field.kind === 'signature' ||
     (field.key === txType.quantityField && !txType.deductionFields?.length);
 
+  const destinationEntry = {
+    key: 'destination',
+    label: t('units.step.destination'),
+    value: labels.getLocationName(destinationLocationId),
+  };
+
   return {
     configuration: labels.configuration,
     txType,
@@ -44,14 +50,15 @@ export const useStepText = (transaction) => {
     signatures: answeredFields
       .filter(({ kind }) => kind === 'signature')
       .map(({ key, label }) => ({ key, label, signature: values[key] })),
-    valuesSummary: [
-      destinationLocationId &&
-        t('units.step.destination', { location: labels.getLocationName(destinationLocationId) }),
+    entries: [
+      ...(destinationLocationId ? [destinationEntry] : []),
       ...answeredFields
         .filter((field) => !isShownElsewhere(field))
-        .map((field) => `${field.label} ${formatValue(field, values)}`),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+        .map((field) => ({
+          key: `fields.${field.key}`,
+          label: field.label,
+          value: formatValue(field, values),
+        })),
+    ],
   };
 };

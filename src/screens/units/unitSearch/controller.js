@@ -3,9 +3,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ROUTES } from '../../../constants/routes';
-import { normalizeUnitId, parseTicket, validateUnitId } from '../../../domain';
+import { matchUnitTypes, normalizeUnitId, parseTicket, validateUnitId } from '../../../domain';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { selectIsOnline, selectProject, selectQueueRows } from '../../../redux';
+import { selectConfiguration, selectIsOnline, selectQueueRows } from '../../../redux';
 import { listPageItems, useSearchUnitsInfiniteQuery } from '../../../redux/reviewApi';
 
 const DEBOUNCE_MS = 250;
@@ -44,7 +44,8 @@ export const useUnitSearchController = () => {
   const { params } = useRoute();
   const [text, setText] = useState(params?.query ?? '');
   const [isScanning, setIsScanning] = useState(params?.isScanning ?? false);
-  const projectId = useSelector(selectProject).id;
+  const { project, unitTypes } = useSelector(selectConfiguration);
+  const projectId = project.id;
   const isOnline = useSelector(selectIsOnline);
   const rows = useSelector(selectQueueRows);
 
@@ -75,11 +76,10 @@ export const useUnitSearchController = () => {
     isScanning,
     setIsScanning,
     openUnit,
-    // A keyboard-wedge scanner ends its code with Enter.
+    // A keyboard-wedge scanner ends its code with Enter. After a mere prefix, the results stay.
     submitText: () => {
       const unitId = readUnitId(text);
-      const isPrefixOnly = unitId === prefix && !units.some(({ id }) => id === unitId);
-      if (!isPrefixOnly) openUnit(unitId);
+      if (matchUnitTypes(unitTypes, unitId).length > 0) openUnit(unitId);
     },
     acceptScan: (code) => {
       const unitId = readUnitId(code);

@@ -1,10 +1,11 @@
 import SyncBadge from '../../../components/feedback/syncBadge';
 import ListRow from '../../../components/lists/listRow';
+import InlineList from '../../../components/text/inlineList';
 import { getTransactionIcon } from '../../../constants/icons';
 import { findById } from '../../../domain';
 import { useLabels } from '../../../hooks/useLabels';
 import { useTranslation } from '../../../translations';
-import StatusBadge from '../statusBadge';
+import UnitBadge from '../unitBadge';
 
 /**
  * A search result. A unit from this device has a `syncState` in place of a `status`.
@@ -19,8 +20,12 @@ const UnitRow = ({ unit, onPress }) => {
       isTitleUnitId
       icon={getTransactionIcon(findById(configuration.txTypes, lastTxTypeId))}
       title={id}
-      subtitle={lastTxAt && `${getLocationName(lastLocationId)} · ${formatDateTime(lastTxAt)}`}
-      trailing={status ? <StatusBadge status={status} /> : <SyncBadge syncState={syncState} />}
+      detail={
+        lastTxAt && (
+          <InlineList parts={[getLocationName(lastLocationId), formatDateTime(lastTxAt)]} />
+        )
+      }
+      trailing={status ? <UnitBadge unit={unit} /> : <SyncBadge syncState={syncState} />}
       onPress={() => onPress(id)}
     />
   );
