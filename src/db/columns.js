@@ -24,11 +24,16 @@ export const encodeColumns = (records, fieldNames) =>
  * @returns {object[]}
  */
 export const decodeColumns = (columns, fieldNames) => {
-  const records = columns[0][0].map(() => ({}));
+  // Copying the first record fills every shared value at once.
+  const firstRecord = Object.fromEntries(
+    fieldNames.map((name, index) => [name, columns[index][0][0]]),
+  );
+  const records = columns[0][0].map(() => ({ ...firstRecord }));
   columns.forEach(([values, indexes], columnIndex) => {
     const name = fieldNames[columnIndex];
+    if (values.length === 1) return;
     for (let index = 0; index < records.length; index += 1) {
-      records[index][name] = values[indexes ? indexes[index] : index % values.length];
+      records[index][name] = values[indexes ? indexes[index] : index];
     }
   });
   return records;

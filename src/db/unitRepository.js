@@ -5,23 +5,8 @@ import { forEachChunk } from './scheduling';
 const ROW_PREFIX = 'units/';
 // 100,000 units give buckets of about 50, which decrypt in a few milliseconds.
 const BUCKET_COUNT = 2039;
-const BUCKETS_PER_WRITE = 6;
+const BUCKETS_PER_WRITE = 5;
 const MAX_CACHED_BUCKET_COUNT = 400;
-const STORED_FIELDS = [
-  'id',
-  'unitTypeId',
-  'status',
-  'statusAgeMs',
-  'lastLocationId',
-  'lastTxMs',
-  'lastTransactionId',
-  'lastTxTypeId',
-  'destinationLocationId',
-  'dispatchedQuantity',
-  'dispatchDestinationId',
-  'balance',
-  'coveredSequence',
-];
 
 const getBucketName = (projectId, unitId) => {
   let hash = 0;
@@ -31,14 +16,29 @@ const getBucketName = (projectId, unitId) => {
   return `${ROW_PREFIX}${projectId}/${hash}`;
 };
 
-// As numbers, the two times take a third of the bytes to encrypt.
-const packTimes = (unit) => {
+const toRecord = (unit) => {
+  // As numbers, the two times take a third of the bytes to encrypt.
   const lastTxMs = unit.lastTxAt ? Date.parse(unit.lastTxAt) : null;
-  const statusAgeMs = unit.statusSince ? lastTxMs - Date.parse(unit.statusSince) : null;
-  return { ...unit, lastTxMs, statusAgeMs };
+  return {
+    id: unit.id,
+    unitTypeId: unit.unitTypeId,
+    status: unit.status,
+    statusAgeMs: unit.statusSince ? lastTxMs - Date.parse(unit.statusSince) : null,
+    lastLocationId: unit.lastLocationId,
+    lastTxMs,
+    lastTransactionId: unit.lastTransactionId,
+    lastTxTypeId: unit.lastTxTypeId,
+    destinationLocationId: unit.destinationLocationId,
+    dispatchedQuantity: unit.dispatchedQuantity,
+    dispatchDestinationId: unit.dispatchDestinationId,
+    balance: unit.balance,
+    coveredSequence: unit.coveredSequence,
+  };
 };
 
-const unpackTimes = ({ lastTxMs, statusAgeMs, ...unit }) => ({
+const STORED_FIELDS = Object.keys(toRecord({}));
+
+const fromRecord = ({ lastTxMs, statusAgeMs, ...unit }) => ({
   ...unit,
   lastTxAt: lastTxMs === null ? null : new Date(lastTxMs).toISOString(),
   statusSince: statusAgeMs === null ? null : new Date(lastTxMs - statusAgeMs).toISOString(),
@@ -87,7 +87,7 @@ export const createUnitRepository = (store) => {
       try {
         const [units] = await recentBuckets.get(name);
         const unit = units.find(({ id }) => id === unitId);
-        return unit ? unpackTimes(unit) : null;
+        return unit ? fromRecord(unit) : null;
       } catch (error) {
         recentBuckets.delete(name);
         throw error;
@@ -103,7 +103,7 @@ export const createUnitRepository = (store) => {
         add: (unit) => {
           const name = getBucketName(projectId, unit.id);
           if (!buckets.has(name)) buckets.set(name, new Map());
-          buckets.get(name).set(unit.id, packTimes(unit));
+          buckets.get(name).set(unit.id, toRecord(unit));
         },
         flush: async () => {
           await forEachChunk([...buckets], BUCKETS_PER_WRITE, (chunk) =>
