@@ -91,10 +91,11 @@ test('device faults', async ({ openPhone }) => {
   const { page } = await openPhone(atNorthPit);
   await fillForm(page, { type: 'Weigh', texts: { 'Unit ID': 'TL-32910', ...weights } });
   await page.evaluate(() => {
-    window.device.storage.isFull = true;
+    window.device.storage.setMany = () => Promise.reject(new Error('disk is full'));
     window.device.camera.isAvailable = false;
   });
   await pressButton(page, 'Save weigh');
+  await expect(page.getByText(/storage is full/)).toBeVisible();
   await savePhoneScreenshots(page, 'capture-storage-full');
   await pressButton(page, /^Scan$/);
   await savePhoneScreenshots(page, 'capture-no-camera');
@@ -106,6 +107,7 @@ test('permissions refused', async ({ openPhone }) => {
   await phone.chooseLocation(locations.northPit);
   await savePhoneScreenshots(phone.page, 'capture-permissions');
 
+  await phone.setControls({ locationPermission: 'granted' });
   await fillForm(phone.page, { type: 'Weigh' });
   await pressButton(phone.page, 'Batch');
   await fillForm(phone.page, { texts: { 'Gross weight per unit': '1', 'Tare per unit': '0' } });

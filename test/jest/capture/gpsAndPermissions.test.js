@@ -14,7 +14,13 @@ import {
 
 const { lat, lng } = locations.pit;
 const openAt = (position) =>
-  openCapture({ prepare: ({ device }) => device.position.set(position) });
+  openCapture({
+    prepare: ({ device }) => {
+      device.position.set(position);
+      // Only the test runs out the GPS timeout. Rendering hangs if the task queues are faked too.
+      jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    },
+  });
 const openWithout = (permissionName) =>
   openCapture({
     prepare: ({ device }) =>
@@ -22,7 +28,6 @@ const openWithout = (permissionName) =>
   });
 
 describe('GPS', () => {
-  beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
 
   test('a 40-minute-old fix is ignored, and after 20 s the record saves with the GPS warning', async () => {
