@@ -4,7 +4,7 @@ set -euo pipefail
 cd "$(dirname "$0")/.."
 
 readonly output_directory=build/native
-readonly max_bytecode_bytes=$((4 * 1024 * 1024))
+readonly max_bytecode_bytes=4000000
 
 case "$(uname -s)" in
   Darwin) hermesc_binary=osx-bin/hermesc ;;
