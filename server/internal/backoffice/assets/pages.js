@@ -30,7 +30,7 @@ const confirmSubmission = (event) => {
   const dialog = document.getElementById('confirmation');
   dialog.querySelector('h2').textContent = button.dataset.confirm;
   dialog.querySelector('p').textContent = button.dataset.confirmDetail ?? '';
-  dialog.querySelector('[value=confirm]').textContent = button.innerText.split('\n')[0];
+  dialog.querySelector('[value=confirm]').textContent = button.textContent.trim();
   dialog.returnValue = '';
   dialog.onclose = () => {
     if (dialog.returnValue === 'confirm') button.form.requestSubmit(button);
@@ -52,8 +52,7 @@ const copyInputValue = async (event) => {
 const warnAboutUnsavedInput = (form) => {
   const preventUnload = (event) => event.preventDefault();
   form.addEventListener('input', ({ target }) => {
-    if (!target.closest('[data-auxiliary]'))
-      window.addEventListener('beforeunload', preventUnload);
+    if (!target.closest('[data-auxiliary]')) window.addEventListener('beforeunload', preventUnload);
   });
   form.addEventListener('submit', () => window.removeEventListener('beforeunload', preventUnload));
 };
@@ -69,7 +68,8 @@ const filterChoices = ({ target }) => {
 
 // Enter, which a barcode scanner also types, must not submit from an input within data-auxiliary.
 const preventImplicitSubmission = (event) => {
-  if (event.key === 'Enter' && event.target.matches('[data-auxiliary] input')) event.preventDefault();
+  if (event.key === 'Enter' && event.target.matches('[data-auxiliary] input'))
+    event.preventDefault();
 };
 
 // A second click on a slow connection would add the same thing twice.
