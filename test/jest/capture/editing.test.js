@@ -36,7 +36,7 @@ test('saving returns to the Queue', async () => {
   await openFailedItem();
   await pressButton('Save changes');
 
-  expect(await screen.findByRole('button', { name: /TL-10001.*Pending/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^TL-10001$/ })).toHaveTextContent(/Pending/);
 });
 
 test('leaving with changes asks first, and the item stays as it was', async () => {

@@ -4,6 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isTicket, matchUnitTypes } from '../../../domain';
+import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import IconButton from '../../buttons/iconButton';
@@ -22,6 +23,7 @@ import createStyles from './styles';
 const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onCode }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const isKeyboardCrowding = useIsKeyboardCrowding();
   const [isTyping, setIsTyping] = useState(false);
   const [text, setText] = useState('');
 
@@ -53,11 +55,13 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
 
   return (
     <View style={styles.typing}>
-      <PermissionBanner
-        name="camera"
-        permission={cameraPermission}
-        message={t('capture.permissions.camera')}
-      />
+      {!isKeyboardCrowding && (
+        <PermissionBanner
+          name="camera"
+          permission={cameraPermission}
+          message={t('capture.permissions.camera')}
+        />
+      )}
       <View style={styles.inputRow}>
         <TextField
           autoFocus
