@@ -104,9 +104,6 @@ func (u userForm) readProfile(f *form) users.Profile {
 			if membership.LocationIDs = f.readIDs(project.LocationsInput); len(membership.LocationIDs) == 0 {
 				f.addError(project.LocationsInput, "Choose at least one location.")
 			}
-			if profile.Role == model.RoleAdmin {
-				f.addError(project.AccessInput, "An administrator has all locations of a project.")
-			}
 		}
 		if access != "" {
 			profile.Memberships = append(profile.Memberships, membership)

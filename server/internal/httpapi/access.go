@@ -92,6 +92,7 @@ func (m guardedMux) HandleFunc(pattern string, handle func(http.ResponseWriter, 
 			m.server.writeError(w, r, err)
 			return
 		}
+		removeBlankParameters(r.URL)
 		handle(w, r.WithContext(context.WithValue(r.Context(), principalKey{}, principal)))
 	})
 }

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"net/http"
-	"slices"
 
 	"lodeline/api"
 	"lodeline/internal/auth"
@@ -150,7 +149,7 @@ func toWireUser(user model.User, configurations []model.Configuration) api.User 
 // project, and otherwise every location that the user has in any project.
 func listAssignedLocationIDs(user model.User, configurations []model.Configuration) []model.ID {
 	locationIDs := []model.ID{}
-	if !slices.ContainsFunc(user.Memberships, func(membership model.Membership) bool { return !membership.HasAllLocations }) {
+	if !user.HasLocationLimit() {
 		return locationIDs
 	}
 	scope := user.Scope()

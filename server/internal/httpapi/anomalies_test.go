@@ -185,3 +185,12 @@ func TestOverdueAnomalyHasNoLastSyncWithoutADeviceAtTheDestination(t *testing.T)
 
 	expectEqual(t, "last sync", getAnomalyDetail(h.supervisor, h.openOverdueAnomaly()).DestinationLastSyncAt, nil)
 }
+
+func TestBlankFiltersListEveryAnomaly(t *testing.T) {
+	h := newRecordsHarness(t)
+	h.openGeofenceAnomalies(1)
+
+	unitIDs := listAnomalyUnitIDs(h.supervisor, "project=&location&severity=&status&cursor=")
+
+	expectEqual(t, "unit IDs", unitIDs, []string{"TL-1"})
+}

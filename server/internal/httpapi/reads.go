@@ -1,7 +1,9 @@
 package httpapi
 
 import (
+	"maps"
 	"net/http"
+	"net/url"
 
 	"lodeline/internal/model"
 )
@@ -24,4 +26,11 @@ func getValue[T any](parameter *T) (value T) {
 		value = *parameter
 	}
 	return value
+}
+
+// removeBlankParameters makes "?location=&status=open" mean the same as "?status=open".
+func removeBlankParameters(requestURL *url.URL) {
+	query := requestURL.Query()
+	maps.DeleteFunc(query, func(_ string, values []string) bool { return len(values) == 1 && values[0] == "" })
+	requestURL.RawQuery = query.Encode()
 }

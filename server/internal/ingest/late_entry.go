@@ -32,7 +32,7 @@ func (s *Service) SubmitLateEntry(ctx context.Context, scope model.Scope, captur
 	}
 	payload, err := json.Marshal(capture)
 	if err != nil {
-		return model.NewInvalidError(rules.CodeMalformed, "The entry is malformed: %.300v.", err)
+		return rules.NewMalformedError(err.Error())
 	}
 	_, err = s.commitSubmissions(ctx, scope.TenantID, []*submission{decodeSubmission(origin, payload)})
 	return err

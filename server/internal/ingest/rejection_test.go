@@ -3,6 +3,7 @@ package ingest_test
 import (
 	"encoding/json"
 	"errors"
+	"strings"
 	"testing"
 
 	"lodeline/internal/fixture"
@@ -78,6 +79,40 @@ func TestAMalformedPayloadKeepsItsReadableIdentifiers(t *testing.T) {
 	assertNoError(t, err)
 	rejection := getOnly(t, h.listRejections())
 	assertEqual(t, []any{"abc", "TL-9", &h.ID}, []any{results[0].ID, rejection.UnitID, rejection.ProjectID})
+}
+
+func TestAMalformedPayloadIsAnsweredWithTheMemberAtFault(t *testing.T) {
+	h := newHarness(t)
+
+	results, err := h.Ingest.Submit(t.Context(), h.Operator, nil, []json.RawMessage{[]byte(`{"unitId":"TL-1","batchId":"7"}`)})
+
+	assertNoError(t, err)
+	assertEqual(t, `The transaction is malformed: batchId has the wrong type or format: "7".`, results[0].Rejection.Reason)
+}
+
+func TestAnOversizedPayloadIsRejectedAndKeptUpToTheLimit(t *testing.T) {
+	h := newHarness(t)
+	// Each quotation mark doubles in size inside an SQL statement.
+	payload := strings.Repeat(`"`, 8*ingest.MaxPayloadBytes)
+
+	results, err := h.Ingest.Submit(t.Context(), h.Operator, nil, []json.RawMessage{[]byte(payload)})
+
+	assertNoError(t, err)
+	assertEqual(t, "The transaction is malformed: it is larger than 1 MB.", results[0].Rejection.Reason)
+	assertEqual(t, ingest.MaxPayloadBytes, len(getOnly(t, h.listRejections()).Payload))
+}
+
+func TestResubmittingARecordThatWasEditedAndSentAgainDoesNotCountItTwice(t *testing.T) {
+	h := newHarness(t)
+	rejection := h.rejectLoadOut()
+	h.Operator.Device.RevokedAt = nil
+	editedCopy := h.buildLoadOut(fixture.WithGross("21"))
+	h.Post(editedCopy)
+
+	err := h.Ingest.Resubmit(t.Context(), h.CreateScope(model.RoleAdmin), rejection.ID)
+
+	assertCode(t, ingest.CodeAlreadyRecorded, err)
+	assertEqual(t, editedCopy.ID, getOnly(t, h.listTransactions()).ID)
 }
 
 func TestResubmittingStoresTheTransactionUnderItsAuthorAndTimeOfReceipt(t *testing.T) {

@@ -29,6 +29,7 @@ const (
 	CodeInvalidCorrection    = "invalidCorrection"
 	CodeTransactionVoided    = "transactionVoided"
 	CodeInvalidTime          = "invalidTime"
+	CodeAlreadyRecorded      = "alreadyRecorded"
 	CodeAlreadyReviewed      = "alreadyReviewed"
 )
 

@@ -1,14 +1,20 @@
 package ingest
 
 import (
+	"bytes"
 	"crypto/sha256"
 	"encoding/json"
-	"errors"
+	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"lodeline/internal/model"
 	"lodeline/internal/rules"
 )
+
+// MaxPayloadBytes bounds one transaction. Decoded JSON can take 50 times the size of its text.
+const MaxPayloadBytes = 1 << 20
 
 // channel is the way by which a capture reaches the server.
 type channel int
@@ -41,27 +47,25 @@ type submission struct {
 	// capture holds only the project and the unit ID if decodeErr is set.
 	capture     model.Capture
 	contentHash []byte
-	decodeErr   *model.Error
+	decodeErr   error
 }
 
 func decodeSubmission(origin *sender, payload []byte) *submission {
 	decoded := &submission{sender: origin, payload: payload}
-	err := decoded.decodeCapture()
-	if err == nil {
-		decoded.postedID = decoded.capture.ID.String()
+	if decoded.decodeErr = decoded.decodeCapture(); decoded.decodeErr != nil {
+		decoded.recoverIdentifiers()
 		return decoded
 	}
-	var isModelError bool
-	if decoded.decodeErr, isModelError = errors.AsType[*model.Error](err); !isModelError {
-		decoded.decodeErr = model.NewInvalidError(rules.CodeMalformed, "The transaction is malformed: %.300v.", err)
-	}
-	decoded.recoverIdentifiers()
+	decoded.postedID = decoded.capture.ID.String()
 	return decoded
 }
 
 func (s *submission) decodeCapture() error {
+	if len(s.payload) > MaxPayloadBytes {
+		return rules.NewMalformedError(fmt.Sprintf("it is larger than %d MB", MaxPayloadBytes>>20))
+	}
 	if err := json.Unmarshal(s.payload, &s.capture); err != nil {
-		return err
+		return rules.NewMalformedError(describeDecodeFailure(s.payload))
 	}
 	if err := rules.NormalizeCapture(&s.capture); err != nil {
 		return err
@@ -74,6 +78,22 @@ func (s *submission) decodeCapture() error {
 	contentHash := sha256.Sum256(content)
 	s.contentHash = contentHash[:]
 	return err
+}
+
+// describeDecodeFailure names the member that cannot be decoded, which the error of package json
+// omits for IDs and times.
+func describeDecodeFailure(payload []byte) string {
+	var members map[string]json.RawMessage
+	if json.Unmarshal(payload, &members) == nil {
+		for _, name := range slices.Sorted(maps.Keys(members)) {
+			// Each value has just been parsed, so it encodes.
+			member, _ := json.Marshal(map[string]json.RawMessage{name: members[name]})
+			if json.Unmarshal(member, &model.Capture{}) != nil {
+				return fmt.Sprintf("%s has the wrong type or format: %.60s", name, bytes.ToValidUTF8(members[name], nil))
+			}
+		}
+	}
+	return "it is not a valid JSON object"
 }
 
 // recoverIdentifiers reads what it can from a malformed payload, so that the device can match
@@ -94,7 +114,7 @@ func (s *submission) buildRejection(cause *model.Error, isProjectKnown bool) mod
 		UnitID:      s.capture.UnitID,
 		UserID:      s.sender.scope.UserID,
 		DeviceID:    s.sender.deviceID,
-		Payload:     s.payload,
+		Payload:     s.payload[:min(len(s.payload), MaxPayloadBytes)],
 		Code:        cause.Code,
 		Reason:      cause.Reason,
 		SkewSeconds: s.sender.skewSeconds,

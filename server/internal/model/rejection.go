@@ -29,3 +29,10 @@ type RejectedTransaction struct {
 	ReviewedBy  *ID             `db:"reviewed_by"`
 	ReviewedAt  *time.Time      `db:"reviewed_at"`
 }
+
+// RejectionDetail is a rejected transaction with the names of its author and of its reviewer.
+type RejectionDetail struct {
+	RejectedTransaction
+	UserName     string  `db:"user_name"`
+	ReviewerName *string `db:"reviewer_name"`
+}

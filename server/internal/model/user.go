@@ -68,6 +68,11 @@ func (u User) IsActive() bool {
 	return u.DeactivatedAt == nil
 }
 
+// HasLocationLimit reports whether the user lacks locations of one of their projects.
+func (u User) HasLocationLimit() bool {
+	return slices.ContainsFunc(u.Memberships, func(membership Membership) bool { return !membership.HasAllLocations })
+}
+
 // Scope returns what the user may access.
 func (u User) Scope() Scope {
 	return Scope{TenantID: u.TenantID, UserID: u.ID, Role: u.Role, Memberships: u.Memberships}

@@ -14,7 +14,7 @@ const maxRuleWarningCount = 100
 // depend on a configuration.
 func NormalizeCapture(capture *model.Capture) error {
 	if problem := findShapeProblem(capture); problem != "" {
-		return model.NewInvalidError(CodeMalformed, "The transaction is malformed: %s.", problem)
+		return NewMalformedError(problem)
 	}
 	unitID, err := NormalizeUnitID(capture.UnitID)
 	if err != nil {
@@ -33,6 +33,11 @@ func NormalizeCapture(capture *model.Capture) error {
 	capture.PhotoIDs = append(model.List[model.ID]{}, capture.PhotoIDs...)
 	capture.RuleWarnings = append(model.List[string]{}, capture.RuleWarnings...)
 	return nil
+}
+
+// NewMalformedError returns the error for a capture that no configuration could accept.
+func NewMalformedError(problem string) error {
+	return model.NewInvalidError(CodeMalformed, "The transaction is malformed: %s.", problem)
 }
 
 func findShapeProblem(capture *model.Capture) string {

@@ -20,7 +20,3 @@ const findingColumns = `id, project_id, transaction_id, unit_id, tx_type_id, loc
 
 // anomalyColumns scan into model.Anomaly.
 const anomalyColumns = findingColumns + `, effective_status, is_cleared, comment, updated_by, opened_at, updated_at`
-
-// rejectionColumns scan into model.RejectedTransaction.
-const rejectionColumns = `id, project_id, unit_id, user_id, device_id, payload, code, reason, skew_seconds,
-	received_at, status, reviewed_by, reviewed_at`

@@ -6,8 +6,9 @@ import (
 	"lodeline/internal/model"
 )
 
-// rejectionDetailSelection leaves out the payload, which can be megabytes.
-const rejectionDetailSelection = `id, project_id, unit_id, user_id, code, reason, received_at, status, reviewed_by, reviewed_at,
+// rejectionDetailSelection leaves out the payload, which can be a megabyte.
+const rejectionDetailSelection = `id, project_id, unit_id, user_id, device_id, code, reason, skew_seconds,
+	received_at, status, reviewed_by, reviewed_at,
 	(SELECT display_name FROM users WHERE users.tenant_id = rejection.tenant_id AND users.id = rejection.user_id) AS user_name,
 	(SELECT display_name FROM users WHERE users.tenant_id = rejection.tenant_id AND users.id = rejection.reviewed_by) AS reviewer_name
 	FROM rejected_transactions AS rejection`

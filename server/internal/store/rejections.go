@@ -8,6 +8,13 @@ import (
 	"lodeline/internal/model"
 )
 
+const rejectionWriteColumns = `tenant_id, id, project_id, unit_id, user_id, device_id, payload, code, reason, skew_seconds,
+	received_at, status`
+
+// rejectionsPerStatement keeps payloads of 1 MB, which escaping can double, under MariaDB's default
+// max_allowed_packet of 16 MB.
+const rejectionsPerStatement = 5
+
 // InsertRejections stores rejected payloads. A repeated ID only updates the code and the reason.
 func (w *ChainWriter) InsertRejections(ctx context.Context, rejections []model.RejectedTransaction) error {
 	slices.SortFunc(rejections, func(a, b model.RejectedTransaction) int { return model.CompareIDs(a.ID, b.ID) })
@@ -15,17 +22,15 @@ func (w *ChainWriter) InsertRejections(ctx context.Context, rejections []model.R
 	for index, r := range rejections {
 		rows[index] = []any{
 			w.tenantID, r.ID, r.ProjectID, r.UnitID, r.UserID, r.DeviceID, r.Payload, r.Code, r.Reason, r.SkewSeconds,
-			r.ReceivedAt, r.Status, r.ReviewedBy, r.ReviewedAt,
+			r.ReceivedAt, r.Status,
 		}
 	}
-	return insertRows(ctx, w.tx, "rejected_transactions", "tenant_id, "+rejectionColumns, buildOverwrite("code, reason"), rows)
-}
-
-// GetRejectedTransaction returns every column of a rejected transaction that scope may see.
-func (s *Store) GetRejectedTransaction(ctx context.Context, scope model.Scope, id model.ID) (model.RejectedTransaction, error) {
-	rejection, err := getWhere[model.RejectedTransaction](ctx, s,
-		"SELECT "+rejectionColumns+" FROM rejected_transactions", matchRejections(scope).and(match("id = ?", id)))
-	return rejection, wrapError("get rejected transaction", err)
+	for chunk := range slices.Chunk(rows, rejectionsPerStatement) {
+		if err := insertRows(ctx, w.tx, "rejected_transactions", rejectionWriteColumns, buildOverwrite("code, reason"), chunk); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // CloseRejection records the review of a rejected transaction. It returns false if that is no

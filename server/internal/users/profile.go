@@ -61,6 +61,8 @@ func validateUser(user model.User) error {
 		return model.NewInvalidError("invalidEmail", "Enter one email address, such as ana@example.com.")
 	case !user.Role.IsValid():
 		return model.NewInvalidError("invalidRole", "The role must be operator, supervisor or admin.")
+	case user.Role == model.RoleAdmin && user.HasLocationLimit():
+		return model.NewInvalidError("limitedAdministrator", "An administrator has all locations of a project.")
 	case hasDuplicateProject(user.Memberships):
 		return model.NewInvalidError("duplicateProject", "A project is listed twice.")
 	}

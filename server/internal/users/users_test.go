@@ -190,3 +190,12 @@ func TestRepeatedDeactivationKeepsTheFirstTime(t *testing.T) {
 		t.Errorf("deactivatedAt = %v, expected %v", actual, expected)
 	}
 }
+
+func TestAnAdministratorCannotBeLimitedToSomeLocations(t *testing.T) {
+	u := newUserTest(t)
+	limited := model.Membership{ProjectID: u.own.ProjectID, LocationIDs: []model.ID{model.NewID()}}
+
+	_, err := u.create(users.Profile{Username: "ana", Role: model.RoleAdmin, Memberships: []model.Membership{limited}}, "")
+
+	expectCode(t, err, "limitedAdministrator")
+}
