@@ -68,3 +68,11 @@ test('loads in transit', async ({ openPhone }) => {
   await expect(page.getByText('Longest on the road first')).toBeVisible();
   await savePhoneScreenshots(page, 'in-transit');
 });
+
+test('no loads in transit', async ({ openPhone }) => {
+  const { page } = await openPhone(SUPERVISOR);
+  await page.route(/\/api\/units-in-transit/, (route) => route.fulfill({ json: { items: [] } }));
+  await openDashboard(page);
+  await page.getByRole('button', { name: 'Nothing in transit' }).click();
+  await savePhoneScreenshots(page, 'in-transit-empty');
+});

@@ -10,7 +10,7 @@ const UNIT_ID = 'CN-330001';
 
 const buildShipment = () => {
   const { project, locations, txTypes, unitTypes } = oreConfiguration;
-  const unit = { projectId: project.id, unitTypeId: unitTypes[0].id };
+  const unit = { projectId: project.id, configVersion: 1, unitTypeId: unitTypes[0].id };
   const weights = { gross: 38420, tare: 14100 };
   return buildChain(UNIT_ID, Date.now() - 3 * HOUR_MS, [
     {

@@ -93,6 +93,24 @@ test('chain with a late entry, a void and no coordinates', async ({ openPhone })
   await savePhoneScreenshots(page, 'unit-voided');
 });
 
+test('unit that does not exist', async ({ openPhone }) => {
+  const { page } = await openPhone(SUPERVISOR);
+  await searchUnits(page, 'TL-33999');
+  await page.getByRole('textbox', { name: 'Type or scan an ID' }).press('Enter');
+  await expect(page.getByText(/^This project has no record/)).toBeVisible();
+  await savePhoneScreenshots(page, 'unit-not-found');
+});
+
+test('unit that is not at the user’s locations', async ({ openPhone }) => {
+  const { page } = await openPhone({
+    username: 'k.diallo@canal',
+    location: locations.ridgeLandfill,
+  });
+  await openUnit(page, 'TL-21006');
+  await expect(page.getByText('Not at your locations')).toBeVisible();
+  await savePhoneScreenshots(page, 'unit-elsewhere');
+});
+
 test('local history', async ({ openPhone }) => {
   const { page, setControls } = await openPhone(SUPERVISOR);
   await setControls({ isOnline: false });

@@ -60,7 +60,7 @@ export default {
   checks: {
     clockSkew: 'The phone’s clock must be within 10 minutes of the server’s.',
     gpsMissing: 'This type of record needs a GPS position.',
-    gpsInaccurate: 'The GPS position must be accurate to 100 m.',
+    gpsInaccurate: 'The GPS position must be accurate to 100 m.',
     gpsMocked: 'The position must not come from a mock location app.',
     receivedAfterDeactivation: 'Records must be sent before the account is deactivated.',
     locationNotAssigned: 'Users record only at the locations assigned to them.',

@@ -47,8 +47,8 @@ export default {
     author: 'Recorded by',
     receivedAt: 'Reached the server',
     corrections: {
-      amend: 'Corrected by %{name} · %{time}\n%{reason}',
-      void: 'Voided by %{name} · %{time}\n%{reason}',
+      amend: 'Corrected by %{name}',
+      void: 'Voided by %{name}',
     },
   },
   provenance: {

@@ -10,9 +10,9 @@ export default {
   },
   filters: {
     status: 'État',
-    location: 'Site',
+    location: 'Lieu',
     severity: 'Gravité',
-    any: { status: 'Tous les états', location: 'Tous les sites', severity: 'Toutes les gravités' },
+    any: { status: 'Tous les états', location: 'Tous les lieux', severity: 'Toutes les gravités' },
   },
   empty: {
     title: 'Rien à examiner',
@@ -36,7 +36,7 @@ export default {
     gpsInaccurate: 'Position GPS imprécise',
     gpsMocked: 'Position GPS simulée',
     receivedAfterDeactivation: 'Envoi d’un compte désactivé',
-    locationNotAssigned: 'Site non attribué à l’utilisateur',
+    locationNotAssigned: 'Lieu non attribué à l’utilisateur',
     stockpileOverdrawn: 'Stock dépassé',
   },
   facts: {
@@ -60,11 +60,11 @@ export default {
   checks: {
     clockSkew: 'L’horloge du téléphone doit être à moins de 10 minutes de celle du serveur.',
     gpsMissing: 'Ce type de saisie exige une position GPS.',
-    gpsInaccurate: 'La position GPS doit être précise à 100 m.',
+    gpsInaccurate: 'La position GPS doit être précise à 100 m.',
     gpsMocked: 'La position ne doit pas venir d’une application de simulation.',
     receivedAfterDeactivation:
       'Les saisies doivent être envoyées avant la désactivation du compte.',
-    locationNotAssigned: 'Chacun ne saisit que sur les sites qui lui sont attribués.',
+    locationNotAssigned: 'Chacun ne saisit que sur les lieux qui lui sont attribués.',
     stockpileOverdrawn: 'Un stock ne peut pas fournir plus qu’il ne contient.',
   },
   detail: {

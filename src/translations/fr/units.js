@@ -1,5 +1,5 @@
 export default {
-  removedLocation: 'Site supprimé',
+  removedLocation: 'Lieu supprimé',
   removedType: 'Type supprimé',
   route: '%{origin} vers %{destination}',
   gpsAccuracy: 'GPS ±%{accuracy}',
@@ -29,7 +29,7 @@ export default {
     noLocalTitle: 'Aucun historique sur ce téléphone',
     noLocal: 'La chaîne complète s’affiche dès que vous avez du réseau.',
     notFound: 'Ce numéro est inconnu du projet. Il est peut-être sur un téléphone non synchronisé.',
-    elsewhereTitle: 'Hors de vos sites',
+    elsewhereTitle: 'Hors de vos lieux',
     elsewhere: 'Vous verrez sa chaîne dès qu’elle sera expédiée vers l’un d’eux.',
     goBack: 'Revenir',
   },
@@ -46,8 +46,8 @@ export default {
     author: 'Saisie par',
     receivedAt: 'Reçue par le serveur',
     corrections: {
-      amend: 'Corrigée par %{name} · %{time}\n%{reason}',
-      void: 'Annulée par %{name} · %{time}\n%{reason}',
+      amend: 'Corrigée par %{name}',
+      void: 'Annulée par %{name}',
     },
   },
   provenance: {

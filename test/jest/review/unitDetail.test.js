@@ -83,6 +83,19 @@ test('a removed type is named by the version that it was captured under', async 
   await expectSteps(['Weigh']);
 });
 
+test('a unit outside the user’s locations shows its status and no chain', async () => {
+  await openChain((server) => {
+    seedLoadOut(server);
+    Object.assign(server.refusals, {
+      getUnitChain: createServerError(404, 'notFound'),
+      listUnitStatuses: createServerError(500, 'internalError'),
+    });
+  });
+
+  expect(await screen.findByText('Not at your locations')).toBeOnTheScreen();
+  expect(screen.getByText('In transit')).toBeOnTheScreen();
+});
+
 test('a live update adds the new step', async () => {
   const { server } = await openChain(seedLoadOut);
   await expectSteps(['Load out']);

@@ -3,7 +3,7 @@ import { areOverlapping } from './geometry';
 // SVG text cannot be measured before it is drawn; this is a generous average for the label font.
 const CHARACTER_WIDTH = 6.6;
 const LABEL_HEIGHT = 16;
-const MAX_CHARACTER_COUNT = 24;
+const MAX_CHARACTER_COUNT = 34;
 const GAP = 3;
 const EDGE_MARGIN = 6;
 // In order of preference: above, below, right, left, then the diagonals.

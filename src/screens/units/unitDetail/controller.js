@@ -13,7 +13,8 @@ import { useGetUnitChainQuery } from '../../../redux/reviewApi';
 import { buildChainSteps } from './chainSteps';
 
 // The device's own transactions of the unit, and the state that it knows. Null while loading.
-const useLocalUnit = (unitId) => {
+// Without `isLocalOnly`, it first asks the server for that state.
+const useLocalUnit = (unitId, isLocalOnly) => {
   const dispatch = useDispatch();
   const rows = useSelector(selectQueueRows);
   const [localUnit, setLocalUnit] = useState(null);
@@ -22,20 +23,20 @@ const useLocalUnit = (unitId) => {
     let isCurrent = true;
     Promise.all([
       dispatch(loadLocalHistory({ unitId })),
-      dispatch(lookUpUnit({ unitId, isLocalOnly: true })),
+      dispatch(lookUpUnit({ unitId, isLocalOnly })),
     ])
       .then(
-        ([transactions, knownUnit]) => ({ unitId, transactions, knownUnit }),
+        ([transactions, knownUnit]) => ({ transactions, knownUnit }),
         // An unreadable store must not hide the server's chain.
-        () => ({ unitId, transactions: [], knownUnit: null }),
+        () => ({ transactions: [], knownUnit: null }),
       )
-      .then((result) => isCurrent && setLocalUnit(result));
+      .then((result) => isCurrent && setLocalUnit({ ...result, unitId, isLocalOnly }));
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, unitId, rows]);
+  }, [dispatch, unitId, isLocalOnly, rows]);
 
-  return localUnit?.unitId === unitId ? localUnit : null;
+  return localUnit?.unitId === unitId && localUnit.isLocalOnly === isLocalOnly ? localUnit : null;
 };
 
 // The server's unit, with the status set by the last step if the server lacks that step.
@@ -57,11 +58,12 @@ export const useUnitDetailController = () => {
   const { project, txTypes } = useSelector(selectConfiguration);
   const isOnline = useSelector(selectIsOnline);
   const query = useGetUnitChainQuery({ id: unitId, project: project.id }, { skip: !isOnline });
-  const localUnit = useLocalUnit(unitId);
   const [openStepId, setOpenStepId] = useState(null);
 
   const isOffline = !isOnline || query.error?.code === 'offline';
   const isNotFound = !isOffline && query.error?.code === 'notFound';
+  // A chain is also not found if the unit exists outside the user's locations.
+  const localUnit = useLocalUnit(unitId, !isNotFound);
   const chain = isOffline || isNotFound ? undefined : query.currentData;
   const steps = useMemo(
     () => buildChainSteps(chain, localUnit?.transactions ?? []),

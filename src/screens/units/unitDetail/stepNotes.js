@@ -41,11 +41,8 @@ const CorrectionNote = ({ correction: { kind, userName, createdAt, reason } }) =
     <Banner
       tone="neutral"
       icon={kind === 'void' ? CircleSlash : Pencil}
-      message={t(`units.step.corrections.${kind}`, {
-        name: userName,
-        time: formatDateTime(createdAt),
-        reason,
-      })}
+      title={t(`units.step.corrections.${kind}`, { name: userName })}
+      message={`${reason}\n${formatDateTime(createdAt)}`}
     />
   );
 };

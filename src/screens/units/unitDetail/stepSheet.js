@@ -17,7 +17,7 @@ import { selectProject, selectUser } from '../../../redux';
 import { useTranslation } from '../../../translations';
 import { useStepText } from './useStepText';
 
-const CorrectionButtons = ({ transaction, hasFields, onClose }) => {
+const CorrectionButtons = ({ transaction, canAmend, onClose }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const openCorrection = (kind) => {
@@ -32,7 +32,7 @@ const CorrectionButtons = ({ transaction, hasFields, onClose }) => {
         label={t('units.correction.void.action')}
         onPress={() => openCorrection('void')}
       />
-      {hasFields && (
+      {canAmend && (
         <Button
           icon={Pencil}
           label={t('units.correction.amend.action')}
@@ -55,6 +55,9 @@ const StepSheet = ({ step: { transaction, number }, onClose }) => {
   const { configuration, txType, title, locationName, time, authorName } = useStepText(transaction);
   const { receivedAt, originalValues, syncState } = transaction;
   const canCorrect = !syncState && canCorrectTransaction({ user, project, transaction, now });
+  // A form built from another configuration version would drop the values that it has no field for.
+  const canAmend =
+    configuration.project.configVersion === transaction.configVersion && txType?.fields.length > 0;
 
   return (
     <BottomSheet
@@ -63,11 +66,7 @@ const StepSheet = ({ step: { transaction, number }, onClose }) => {
       onClose={onClose}
       footer={
         canCorrect && (
-          <CorrectionButtons
-            transaction={transaction}
-            hasFields={txType?.fields.length > 0}
-            onClose={onClose}
-          />
+          <CorrectionButtons transaction={transaction} canAmend={canAmend} onClose={onClose} />
         )
       }
     >
