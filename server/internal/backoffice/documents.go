@@ -7,6 +7,7 @@ import (
 
 	"lodeline/internal/exporter"
 	"lodeline/internal/model"
+	"lodeline/internal/rules"
 )
 
 const defaultLabelCount = 100
@@ -94,7 +95,7 @@ func (s *Server) exportLabels(r *request, f *form) (exporter.File, error) {
 }
 
 func (s *Server) downloadCustody(w http.ResponseWriter, r *request) error {
-	file, err := s.Exporter.ExportCustody(r.Context(), r.Scope, r.PathValue("unitID"))
+	file, err := s.Exporter.ExportCustody(r.Context(), r.Scope, rules.NormalizeLookup(r.PathValue("unitID")))
 	if err != nil {
 		return err
 	}

@@ -128,6 +128,10 @@ func listTxTypeOptions(c *model.Configuration) []option {
 	return options
 }
 
+func listTxTypeFilterOptions(c *model.Configuration) []option {
+	return append([]option{{Label: "All types"}}, listTxTypeOptions(c)...)
+}
+
 func listStatusOptions(c *model.Configuration) []option {
 	var options []option
 	for _, status := range projects.ListStatuses(c) {

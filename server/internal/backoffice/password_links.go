@@ -10,6 +10,7 @@ import (
 
 	"lodeline/internal/auth"
 	"lodeline/internal/model"
+	"lodeline/internal/qrcode"
 )
 
 const passwordMailBody = `Hello %s,
@@ -82,19 +83,10 @@ type qrCode struct {
 }
 
 func drawQRCode(text string) (qrCode, error) {
-	const quietZone = 4
-	code, err := qr.Encode(text, qr.M, qr.Auto)
-	if err != nil {
-		return qrCode{}, fmt.Errorf("encode QR code: %w", err)
-	}
+	code, err := qrcode.Encode(text, qr.M)
 	var path strings.Builder
-	moduleCount := code.Bounds().Dx()
-	for y := range moduleCount {
-		for x := range moduleCount {
-			if red, _, _, _ := code.At(x, y).RGBA(); red == 0 {
-				fmt.Fprintf(&path, "M%d %dh1v1h-1z", x+quietZone, y+quietZone)
-			}
-		}
+	for _, module := range code.DarkModules {
+		fmt.Fprintf(&path, "M%d %dh1v1h-1z", module.X, module.Y)
 	}
-	return qrCode{moduleCount + 2*quietZone, path.String()}, nil
+	return qrCode{code.Size, path.String()}, err
 }

@@ -65,6 +65,12 @@ func listPublishWarnings(draft projects.Draft) (warnings []string) {
 				"“%s” is removed. Records of this type that are still waiting on a phone will be refused.", txType.Name))
 		}
 	}
+	for _, unitType := range published.UnitTypes {
+		if edited := c.FindUnitType(unitType.ID); edited != nil && edited.QuantityUnit != unitType.QuantityUnit {
+			warnings = append(warnings, fmt.Sprintf(
+				"“%s” changes its unit of measure. If loads are on their way or in a stockpile, add a new unit type instead.", unitType.Name))
+		}
+	}
 	if !slices.ContainsFunc(c.Locations, func(location model.Location) bool { return location.Active }) {
 		warnings = append(warnings, "There is no active location, so operators cannot record anything yet.")
 	}

@@ -40,6 +40,13 @@ func TestPublishingShowsTheReviewAgainAfterAnotherEdit(t *testing.T) {
 	review.submit(nil).expectStatus(http.StatusConflict).expectText("Someone else changed").expectText("to Harbour works")
 }
 
+func TestReviewWarnsOfAChangedUnitOfMeasure(t *testing.T) {
+	s, admin := newAdminSite(t)
+	admin.save(s.projectPath+"/unit-types/"+s.configuration.UnitTypes[0].ID.String()+"/edit", url.Values{"quantityUnit": {"m3"}})
+
+	admin.get(s.projectPath + "/publish").expectText("changes its unit of measure")
+}
+
 func TestReviewWarnsThatADraftUndoesAPublishedFile(t *testing.T) {
 	s, admin := newAdminSite(t)
 	renameProject(admin, "Canal works")

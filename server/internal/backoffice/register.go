@@ -29,16 +29,12 @@ func (s *Server) showRegister(w http.ResponseWriter, r *request) error {
 	if err != nil {
 		return err
 	}
-	txTypeOptions := []option{{Label: "All types"}}
-	for _, txType := range r.Configuration.TxTypes {
-		txTypeOptions = append(txTypeOptions, option{Value: txType.ID.String(), Label: txType.Name})
-	}
 	return s.render(w, r, page{Template: "register", Form: f, Data: map[string]any{
 		"Transactions": views,
 		"NextCursor":   transactions.NextCursor,
 		"IsFiltered":   filter != model.TransactionFilter{ProjectID: filter.ProjectID},
 		"Locations":    listLocationChoices("All locations", r.listAssignedLocations()),
-		"TxTypes":      txTypeOptions,
+		"TxTypes":      listTxTypeFilterOptions(r.Configuration),
 		"Downloads":    listRegisterDownloads(r, f),
 	}})
 }

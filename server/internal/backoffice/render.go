@@ -119,7 +119,7 @@ func (s *Server) renderError(w http.ResponseWriter, r *request, err error) {
 	}
 	description, isExpected := describeError(err)
 	if !isExpected {
-		s.Logger.ErrorContext(r.Context(), "back-office request failed", "pattern", r.Pattern, "error", err)
+		s.Logger.ErrorContext(r.Context(), "back-office request failed", "route", r.Pattern, "error", err)
 		// The navigation needs the database, which may be what failed.
 		r = &request{Request: r.Request, Zone: r.Zone}
 	}

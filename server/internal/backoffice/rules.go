@@ -80,7 +80,7 @@ func describeRule(e *editing, rule *model.Rule) map[string]any {
 	data := map[string]any{
 		"Kinds":      listOptions(projects.RuleKinds),
 		"Severities": listOptions(projects.Severities),
-		"TxTypes":    listRuleScopeOptions(c),
+		"TxTypes":    listTxTypeFilterOptions(c),
 		"Statuses":   listStatusOptions(c),
 		"Fields":     listNumberFieldOptions(c),
 	}
@@ -89,10 +89,6 @@ func describeRule(e *editing, rule *model.Rule) map[string]any {
 		data["Preview"] = newRuleRow(c, *rule)
 	}
 	return data
-}
-
-func listRuleScopeOptions(c *model.Configuration) []option {
-	return append([]option{{Label: "All types"}}, listTxTypeOptions(c)...)
 }
 
 func listNumberFieldOptions(c *model.Configuration) []option {
@@ -133,7 +129,7 @@ func readRule(e *editing, rule *model.Rule) {
 	f, c := e.form, e.Configuration
 	rule.Kind = readLabel(f, "kind", projects.RuleKinds)
 	rule.TxTypeID = nil
-	if txTypeID, err := model.ParseID(f.readOption("txTypeID", listRuleScopeOptions(c))); err == nil {
+	if txTypeID, err := model.ParseID(f.readOption("txTypeID", listTxTypeFilterOptions(c))); err == nil {
 		rule.TxTypeID = &txTypeID
 	}
 	readRuleParams(f, c, rule)

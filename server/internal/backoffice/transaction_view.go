@@ -2,7 +2,6 @@ package backoffice
 
 import (
 	"fmt"
-	"reflect"
 	"slices"
 	"strings"
 
@@ -38,22 +37,9 @@ type fieldValue struct {
 	Label, Text, SignaturePath string
 }
 
-// correctionView is a correction with the values that it changed.
-type correctionView struct {
-	model.CorrectionDetail
-	Changes []valueChange
-}
-
-type valueChange struct {
-	Label, Before, After string
-}
-
 // buildTransactionViews gives each transaction those of anomalies that belong to it.
 func (s *Server) buildTransactionViews(r *request, transactions []model.TransactionDetail, anomalies []model.Anomaly) ([]transactionView, error) {
-	anomaliesByTransaction := map[model.ID][]model.Anomaly{}
-	for _, anomaly := range anomalies {
-		anomaliesByTransaction[anomaly.TransactionID] = append(anomaliesByTransaction[anomaly.TransactionID], anomaly)
-	}
+	anomaliesByTransaction := model.GroupAnomaliesByTransaction(anomalies)
 	views := make([]transactionView, len(transactions))
 	for index, transaction := range transactions {
 		var err error
@@ -119,17 +105,8 @@ func (v transactionView) SummarizeValues() string {
 }
 
 // ListCorrections returns the corrections, oldest first, each compared with the values before it.
-func (v transactionView) ListCorrections() []correctionView {
-	views := make([]correctionView, len(v.Corrections))
-	previous := v.OriginalValues
-	for index, correction := range v.Corrections {
-		views[index].CorrectionDetail = correction
-		if correction.Kind == model.CorrectionAmend {
-			views[index].Changes = listValueChanges(v.txType.Fields, previous, correction.Values)
-			previous = correction.Values
-		}
-	}
-	return views
+func (v transactionView) ListCorrections() []display.Correction {
+	return display.ListCorrections(v.TransactionDetail, v.txType.Fields)
 }
 
 // listFieldValues adds unit, unless it is empty, to the values that make up the quantity.
@@ -140,27 +117,13 @@ func listFieldValues(txType *model.TxType, values model.Values, unit model.Quant
 		if text == "" {
 			continue
 		}
-		if unit != "" && isQuantityField(txType, field.Key) {
+		if unit != "" && txType.IsQuantityOperand(field.Key) {
 			text += " " + display.FormatQuantityUnit(unit)
 		}
 		signature, _ := values.GetSignature(field.Key)
 		filled = append(filled, fieldValue{Label: field.Label, Text: text, SignaturePath: formatSignaturePath(signature)})
 	}
 	return filled
-}
-
-func isQuantityField(txType *model.TxType, key string) bool {
-	return key == txType.QuantityField || slices.Contains(txType.DeductionFields, key)
-}
-
-func listValueChanges(fields []model.Field, before, after model.Values) []valueChange {
-	var changes []valueChange
-	for _, field := range fields {
-		if !reflect.DeepEqual(before[field.Key], after[field.Key]) {
-			changes = append(changes, valueChange{field.Label, display.FormatValue(before, field.Key), display.FormatValue(after, field.Key)})
-		}
-	}
-	return changes
 }
 
 func formatSignaturePath(signature model.Signature) string {

@@ -92,7 +92,7 @@ func listNextStatusOptions(c *model.Configuration) []option {
 
 func listPhotoCountOptions() []option {
 	options := []option{{Value: "0", Label: "None"}}
-	for count := 1; count <= projects.MaxPhotoCount; count++ {
+	for count := 1; count <= model.MaxPhotoCount; count++ {
 		options = append(options, option{Value: strconv.Itoa(count), Label: "At least " + strconv.Itoa(count)})
 	}
 	return options
@@ -161,7 +161,7 @@ func addRequiredField(txType *model.TxType) {
 		txType.Fields = append(txType.Fields,
 			model.Field{Key: projects.ReasonFieldKey, Label: "Reason", Kind: model.FieldText, Required: true})
 	}
-	if (txType.Kind == model.TxMerge || txType.Kind == model.TxSplit) && txType.QuantityField == "" {
+	if txType.Kind.UsesStockpile() && txType.QuantityField == "" {
 		txType.QuantityField = generateKey("Quantity", func(key string) bool { return txType.FindField(key) != nil })
 		txType.Fields = append(txType.Fields,
 			model.Field{Key: txType.QuantityField, Label: "Quantity", Kind: model.FieldNumber, Required: true, Min: new(decimal.Zero)})

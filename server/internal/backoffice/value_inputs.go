@@ -28,7 +28,7 @@ func (f *form) listValueInputs(txType *model.TxType, quantityHint string) []fiel
 			continue
 		case model.FieldNumber:
 			input.InputMode = "decimal"
-			if isQuantityField(txType, definition.Key) {
+			if txType.IsQuantityOperand(definition.Key) {
 				input.Hint = quantityHint
 			}
 		case model.FieldBool:

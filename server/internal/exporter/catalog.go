@@ -2,7 +2,6 @@ package exporter
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"lodeline/internal/display"
@@ -27,9 +26,13 @@ func (c *catalog) getLocationName(id *model.ID) string {
 	return c.locations[*id].Name
 }
 
+func (c *catalog) getVersion(version int) *model.Configuration {
+	return c.versions[len(c.versions)-version]
+}
+
 // findCapturedType returns the type of transaction as it was defined at capture.
 func (c *catalog) findCapturedType(transaction *model.Transaction) *model.TxType {
-	return c.versions[len(c.versions)-transaction.ConfigVersion].FindTxType(transaction.TxTypeID)
+	return c.getVersion(transaction.ConfigVersion).FindTxType(transaction.TxTypeID)
 }
 
 // loadReportCatalogs returns the catalog of each project of a supervisor's scope.
@@ -52,10 +55,11 @@ func (s *Service) loadCatalog(ctx context.Context, tenantID, projectID model.ID)
 	if err != nil {
 		return nil, err
 	}
-	zone, err := time.LoadLocation(project.TimeZone)
+	zone, err := model.LoadTimeZone(project.TimeZone)
 	if err != nil {
-		return nil, fmt.Errorf("load time zone of project %s: %w", projectID, err)
+		return nil, err
 	}
+
 	source := &catalog{project: project, zone: zone, locations: map[model.ID]*model.Location{}, userNames: map[model.ID]string{}}
 
 	for version := project.ConfigVersion; version >= 1; version-- {

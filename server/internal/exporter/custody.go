@@ -8,6 +8,7 @@ import (
 
 	"golang.org/x/image/font/sfnt"
 
+	"lodeline/internal/chain"
 	"lodeline/internal/display"
 	"lodeline/internal/model"
 )
@@ -37,6 +38,7 @@ var (
 type custodyDocument struct {
 	*pdfDocument
 	source         *catalog
+	scope          model.Scope
 	readPhoto      func(model.ID) (model.Photo, []byte, error)
 	photoByteCount int
 }
@@ -57,7 +59,7 @@ func (s *Service) ExportCustody(ctx context.Context, scope model.Scope, unitID s
 		if err != nil {
 			return err
 		}
-		document := &custodyDocument{pdfDocument: pdf, source: source, readPhoto: func(id model.ID) (model.Photo, []byte, error) {
+		document := &custodyDocument{pdfDocument: pdf, source: source, scope: scope, readPhoto: func(id model.ID) (model.Photo, []byte, error) {
 			return s.photos.Read(ctx, scope, id)
 		}}
 		document.writeChain(unitChain, now)
@@ -72,10 +74,7 @@ func (d *custodyDocument) writeChain(unitChain model.Chain, now time.Time) {
 	d.AddPage()
 	d.writeSummary(unitChain)
 
-	anomalies := map[model.ID][]model.Anomaly{}
-	for _, anomaly := range unitChain.Anomalies {
-		anomalies[anomaly.TransactionID] = append(anomalies[anomaly.TransactionID], anomaly)
-	}
+	anomalies := model.GroupAnomaliesByTransaction(unitChain.Anomalies)
 	for index, transaction := range unitChain.Transactions {
 		d.writeHeading(fmt.Sprintf("%d. %s", index+1, d.source.versions.GetTxTypeName(transaction.TxTypeID)))
 		d.writeTransaction(unitChain.Unit.ID, &transaction, anomalies[transaction.ID])
@@ -96,10 +95,23 @@ func (d *custodyDocument) writeSummary(unitChain model.Chain) {
 	d.writeRow("Unit type", bodyStyle, labels.GetUnitTypeName(unit.UnitTypeID))
 	if unit.Balance == nil {
 		d.writeRow("Status", bodyStyle, labels.GetStatusLabel(unit.Status))
-	} else if unitType := labels.FindUnitType(unit.UnitTypeID); unitType != nil {
-		d.writeRow("Balance", bodyStyle, display.FormatQuantity(*unit.Balance, unitType.QuantityUnit))
+	} else {
+		d.writeRow("Balance", bodyStyle, display.FormatQuantity(*unit.Balance, d.getBalanceUnit(unitChain)))
 	}
 	d.writeRow("Transactions", bodyStyle, display.FormatCount(len(unitChain.Transactions)))
+	if membership, _ := d.scope.FindMembership(unit.ProjectID); !membership.HasAllLocations {
+		d.writeRow("Anomalies", mutedStyle, "This copy lists only those at the locations of the person who printed it.")
+	}
+}
+
+// getBalanceUnit does not read the current unit type, whose unit of measure may have changed since.
+func (d *custodyDocument) getBalanceUnit(unitChain model.Chain) model.QuantityUnit {
+	network := chain.Network{Chains: map[string][]*model.Transaction{}, Configurations: chain.Configurations{}}
+	for _, transaction := range unitChain.Transactions {
+		network.Chains[unitChain.Unit.ID] = append(network.Chains[unitChain.Unit.ID], &transaction.Transaction)
+		network.Configurations[transaction.ConfigVersion] = d.source.getVersion(transaction.ConfigVersion)
+	}
+	return chain.GetQuantityUnit(network, unitChain.Unit.ID)
 }
 
 func (d *custodyDocument) writeFooter(unitID string, now time.Time) {

@@ -3,9 +3,9 @@ package exporter
 import (
 	"bytes"
 	"errors"
+	"fmt"
 	"log/slog"
 	"slices"
-	"strings"
 
 	"codeberg.org/go-pdf/fpdf"
 
@@ -57,7 +57,7 @@ func (d *custodyDocument) drawPhotos(photoIDs []model.ID) {
 		case errors.Is(err, errPhotoLimit):
 			d.writeRow("Photo", mutedStyle, id.String()+" is left out to keep this file small.")
 		default:
-			slog.Error("photo cannot be embedded", "photoID", id, "error", err)
+			slog.Error("photo cannot be embedded", "photoId", id, "error", err)
 			d.writeRow("Photo", warningStyle, id.String()+" could not be read.")
 		}
 	}
@@ -90,9 +90,13 @@ func (d *custodyDocument) registerPhoto(id model.ID) error {
 	if err != nil || d.Err() {
 		return errors.Join(err, d.Error())
 	}
+	if photo.ContentType == "image/png" {
+		if content, err = convertPNG(content); err != nil {
+			return fmt.Errorf("convert PNG: %w", err)
+		}
+	}
 	d.photoByteCount += len(content)
-	options := fpdf.ImageOptions{ImageType: strings.TrimPrefix(photo.ContentType, "image/")}
-	d.RegisterImageOptionsReader(id.String(), options, bytes.NewReader(content))
+	d.RegisterImageOptionsReader(id.String(), fpdf.ImageOptions{ImageType: "jpeg"}, bytes.NewReader(content))
 	// One image that fpdf cannot parse must not fail the whole document.
 	defer d.ClearError()
 	return d.Error()

@@ -3,7 +3,6 @@ package exporter
 import (
 	"cmp"
 	"fmt"
-	"strings"
 
 	"lodeline/internal/display"
 	"lodeline/internal/model"
@@ -27,7 +26,9 @@ func (d *custodyDocument) writeTransaction(chainUnitID string, transaction *mode
 			display.FormatQuantity(*transaction.Quantity, transaction.QuantityUnit))
 	}
 	d.writeRow("Exception", warningStyle, transaction.OverrideReason)
-	d.writeCorrections(transaction, fields)
+	for _, correction := range display.ListCorrections(*transaction, fields) {
+		d.writeCorrection(correction)
+	}
 	for _, anomaly := range anomalies {
 		d.writeRow("Anomaly", warningStyle, d.describeAnomaly(anomaly))
 	}
@@ -57,29 +58,16 @@ func (d *custodyDocument) writeCircumstances(chainUnitID string, transaction *mo
 	d.writeRow("Recorded by", bodyStyle, transaction.UserName)
 }
 
-func (d *custodyDocument) writeCorrections(transaction *model.TransactionDetail, fields []model.Field) {
-	previousValues := transaction.OriginalValues
-	for _, correction := range transaction.Corrections {
-		label := "Voided"
-		lines := []string{fmt.Sprintf("%s, %s: %s", d.formatTime(correction.CreatedAt), correction.UserName, correction.Reason)}
-		if correction.Kind == model.CorrectionAmend {
-			label = "Corrected"
-			lines = append(lines, describeChanges(fields, previousValues, correction.Values)...)
-			previousValues = correction.Values
-		}
-		d.writeRow(label, bodyStyle, strings.Join(lines, "\n"))
+func (d *custodyDocument) writeCorrection(correction display.Correction) {
+	label := "Corrected"
+	if correction.Kind == model.CorrectionVoid {
+		label = "Voided"
 	}
-}
-
-func describeChanges(fields []model.Field, before, after model.Values) []string {
-	var changes []string
-	for _, field := range fields {
-		oldText, newText := display.FormatValue(before, field.Key), display.FormatValue(after, field.Key)
-		if oldText != newText {
-			changes = append(changes, fmt.Sprintf("%s changed from %s to %s", field.Label, cmp.Or(oldText, "blank"), cmp.Or(newText, "blank")))
-		}
+	text := fmt.Sprintf("%s, %s: %s", d.formatTime(correction.CreatedAt), correction.UserName, correction.Reason)
+	for _, change := range correction.Changes {
+		text += fmt.Sprintf("\n%s changed from %s to %s", change.Label, cmp.Or(change.Before, "blank"), cmp.Or(change.After, "blank"))
 	}
-	return changes
+	d.writeRow(label, bodyStyle, text)
 }
 
 func (d *custodyDocument) describeAnomaly(anomaly model.Anomaly) string {

@@ -8,6 +8,7 @@ import (
 	"github.com/boombuler/barcode/qr"
 
 	"lodeline/internal/model"
+	"lodeline/internal/qrcode"
 )
 
 // labelSheet describes adhesive sheets of 2 × 5 labels, in millimeters.
@@ -22,8 +23,6 @@ const (
 	labelColumnCount = 2
 	labelsPerSheet   = 10
 	labelPaddingMM   = 3
-	// A scanner needs this many blank modules around a QR code.
-	quietZoneModules = 4
 )
 
 var (
@@ -95,22 +94,17 @@ func writeLabels(output io.Writer, projectName string, unitIDs []string, paperSi
 
 // drawQRCode fills a square with the code and its quiet zone, as one path so that no seams print.
 func (d *pdfDocument) drawQRCode(text string, left, top, size float64) error {
-	code, err := qr.Encode(text, qr.Q, qr.Auto)
+	code, err := qrcode.Encode(text, qr.Q)
 	if err != nil {
-		return fmt.Errorf("encode QR code of %q: %w", text, err)
+		return err
 	}
-	moduleCount := code.Bounds().Dx()
-	modulePt := size / float64(moduleCount+2*quietZoneModules) * d.GetConversionRatio()
+	modulePt := size / float64(code.Size) * d.GetConversionRatio()
 	_, pageHeight := d.GetPageSize()
 
 	// The matrix makes one module the unit, with the origin at the top left of the quiet zone.
 	path := fmt.Appendf(nil, "q 0 g %f 0 0 %f %f %f cm\n", modulePt, -modulePt, left*d.GetConversionRatio(), (pageHeight-top)*d.GetConversionRatio())
-	for row := range moduleCount {
-		for column := range moduleCount {
-			if red, _, _, _ := code.At(column, row).RGBA(); red == 0 {
-				path = fmt.Appendf(path, "%d %d 1 1 re ", column+quietZoneModules, row+quietZoneModules)
-			}
-		}
+	for _, module := range code.DarkModules {
+		path = fmt.Appendf(path, "%d %d 1 1 re ", module.X, module.Y)
 	}
 	d.RawWriteStr(string(path) + "f Q")
 	return nil

@@ -5,6 +5,8 @@ import (
 	"compress/zlib"
 	"encoding/json"
 	"errors"
+	"image"
+	"image/png"
 	"io"
 	"strings"
 	"testing"
@@ -60,17 +62,67 @@ func TestCustodyDocumentShowsWhatACorrectionChanged(t *testing.T) {
 	expectPDFText(t, e.exportCustody("TL-1"), "Gross weight changed from 20 to 21.5", "Misread ticket")
 }
 
+// postPhoto records a Load out of TL-1 with one photo.
+func (e *exportTest) postPhoto(content []byte) {
+	e.t.Helper()
+	upload := photos.Upload{ID: model.NewID(), TransactionID: model.NewID(), Content: bytes.Clone(content)}
+	if err := e.photos.Save(e.t.Context(), e.Operator.User, upload); err != nil {
+		e.t.Fatal(err)
+	}
+	e.post(e.LoadOut, "TL-1", 0, fixture.WithPhotos(upload.ID))
+}
+
 func TestCustodyDocumentEmbedsPhotos(t *testing.T) {
 	e := newExportTest(t)
 	content := apitest.GenerateJPEG(64, 48)
-	upload := photos.Upload{ID: model.NewID(), TransactionID: model.NewID(), Content: bytes.Clone(content)}
-	if err := e.photos.Save(t.Context(), e.Operator.User, upload); err != nil {
-		t.Fatal(err)
-	}
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithPhotos(upload.ID))
+	e.postPhoto(content)
 
 	if !bytes.Contains(e.exportCustody("TL-1"), content) {
 		t.Error("the document lacks the photo")
+	}
+}
+
+func TestCustodyDocumentEmbedsA16BitPNG(t *testing.T) {
+	e := newExportTest(t)
+	var content bytes.Buffer
+	if err := png.Encode(&content, image.NewNRGBA64(image.Rect(0, 0, 3200, 48))); err != nil {
+		t.Fatal(err)
+	}
+	e.postPhoto(content.Bytes())
+
+	if !bytes.Contains(e.exportCustody("TL-1"), []byte("/Width 1600\n/Height 24")) {
+		t.Error("the document lacks the scaled photo")
+	}
+}
+
+func TestCustodyDocumentKeepsTheUnitOfABalanceWhenTheTypeChanges(t *testing.T) {
+	e := newExportTest(t)
+	e.post(e.Deposit, "TL-1", 0, fixture.WithGross("12"))
+	e.post(e.Deposit, "TL-2", 1, fixture.WithGross("19"))
+	e.Stockpile.QuantityUnit = model.Kilograms
+	e.Publish()
+
+	expectPDFText(t, e.exportCustody("SP-1"), "31 t")
+}
+
+func TestCustodyDocumentSaysWhenItLeavesOutAnomaliesOfOtherLocations(t *testing.T) {
+	e := newExportTest(t)
+	e.post(e.LoadOut, "TL-1", 0)
+	e.scope = e.CreateScope(model.RoleSupervisor, e.Pit)
+
+	expectPDFText(t, e.exportCustody("TL-1"), "This copy lists only those at the locations")
+}
+
+func TestCustodyFileNameHasNoPathSeparator(t *testing.T) {
+	e := newExportTest(t)
+	e.Bin.IDPattern = `B/\d+`
+	e.Publish()
+	e.post(e.Weigh, "B/7", 0)
+
+	file, err := e.exporter.ExportCustody(t.Context(), e.scope, "B/7")
+
+	if err != nil || file.Name != "custody-B_7.pdf" {
+		t.Errorf("name = %q, error = %v, expected custody-B_7.pdf", file.Name, err)
 	}
 }
 

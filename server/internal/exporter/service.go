@@ -4,6 +4,7 @@ package exporter
 import (
 	"context"
 	"io"
+	"strings"
 	"time"
 
 	"golang.org/x/sync/semaphore"
@@ -20,6 +21,9 @@ const (
 	totalExportWeight = 5
 	xlsxExportWeight  = 3
 )
+
+// pathSeparators can occur in a unit ID, and a client drops what precedes one in a file name.
+var pathSeparators = strings.NewReplacer("/", "_", `\`, "_")
 
 // Service builds the downloads. It is safe for concurrent use.
 type Service struct {
@@ -69,7 +73,7 @@ func (s *Service) newFile(ctx context.Context, baseName string, format Format, w
 		weight = xlsxExportWeight
 	}
 	return File{
-		Name:        baseName + fileTypes[format].extension,
+		Name:        pathSeparators.Replace(baseName) + fileTypes[format].extension,
 		ContentType: fileTypes[format].contentType,
 		Write: func(output io.Writer) error {
 			if err := s.runningExports.Acquire(ctx, weight); err != nil {

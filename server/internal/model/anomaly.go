@@ -83,6 +83,15 @@ func (a *Anomaly) Refresh(now time.Time) {
 	}
 }
 
+// GroupAnomaliesByTransaction keeps the order of anomalies within each transaction.
+func GroupAnomaliesByTransaction(anomalies []Anomaly) map[ID][]Anomaly {
+	groups := map[ID][]Anomaly{}
+	for _, anomaly := range anomalies {
+		groups[anomaly.TransactionID] = append(groups[anomaly.TransactionID], anomaly)
+	}
+	return groups
+}
+
 // Measurement holds the measured facts of an anomaly. Its kind decides which fields are set.
 type Measurement struct {
 	PriorStatus           string           `json:"priorStatus,omitempty"`
@@ -109,13 +118,13 @@ type Measurement struct {
 
 // Value implements driver.Valuer.
 func (m Measurement) Value() (driver.Value, error) {
-	return encodeJSONColumn(m)
+	return EncodeJSONColumn(m)
 }
 
 // Scan implements sql.Scanner.
 func (m *Measurement) Scan(source any) error {
 	*m = Measurement{}
-	return decodeJSONColumn(source, m)
+	return DecodeJSONColumn(source, m)
 }
 
 // RoundToTenth rounds a measured duration to one fraction digit.

@@ -1,6 +1,10 @@
 package model
 
-import "github.com/shopspring/decimal"
+import (
+	"slices"
+
+	"github.com/shopspring/decimal"
+)
 
 // Configuration is one version of a project's configuration document.
 type Configuration struct {
@@ -153,6 +157,11 @@ func (c *Configuration) FindRule(id ID) *Rule {
 // FindField returns the field with the given key, or nil.
 func (t *TxType) FindField(key string) *Field {
 	return findElement(t.Fields, func(field *Field) bool { return field.Key == key })
+}
+
+// IsQuantityOperand reports whether the field with the given key is the quantity or a deduction from it.
+func (t *TxType) IsQuantityOperand(key string) bool {
+	return key == t.QuantityField || slices.Contains(t.DeductionFields, key)
 }
 
 func findElement[T any](elements []T, isMatch func(*T) bool) *T {

@@ -6,14 +6,14 @@ import (
 	"fmt"
 )
 
-// encodeJSONColumn returns a string, because the driver sends []byte as binary.
-func encodeJSONColumn(value any) (driver.Value, error) {
+// EncodeJSONColumn returns a string, because the driver sends []byte as binary.
+func EncodeJSONColumn(value any) (driver.Value, error) {
 	encoded, err := json.Marshal(value)
 	return string(encoded), err
 }
 
-// decodeJSONColumn leaves destination unchanged for a NULL source.
-func decodeJSONColumn(source, destination any) error {
+// DecodeJSONColumn leaves destination unchanged for a NULL source.
+func DecodeJSONColumn(source, destination any) error {
 	switch content := source.(type) {
 	case nil:
 		return nil
@@ -32,11 +32,11 @@ func (l List[T]) Value() (driver.Value, error) {
 	if len(l) == 0 {
 		return nil, nil
 	}
-	return encodeJSONColumn(l)
+	return EncodeJSONColumn(l)
 }
 
 // Scan implements sql.Scanner. NULL becomes an empty slice, which encodes as [] in JSON.
 func (l *List[T]) Scan(source any) error {
 	*l = List[T]{}
-	return decodeJSONColumn(source, l)
+	return DecodeJSONColumn(source, l)
 }

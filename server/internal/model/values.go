@@ -64,11 +64,11 @@ func (v Values) Value() (driver.Value, error) {
 	if v == nil {
 		return nil, nil
 	}
-	return encodeJSONColumn(v)
+	return EncodeJSONColumn(v)
 }
 
 // Scan implements sql.Scanner.
 func (v *Values) Scan(source any) error {
 	*v = nil
-	return decodeJSONColumn(source, v)
+	return DecodeJSONColumn(source, v)
 }

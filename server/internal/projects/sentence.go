@@ -71,7 +71,7 @@ func describeLimit(c *model.Configuration, rule model.Rule, comparison string) S
 	label, limit := rule.Params.FieldKey, describeNumber(rule.Params.LimitValue)
 	if txType, field := FindRuleField(c, rule); field != nil {
 		label = field.Label
-		if field.Key == txType.QuantityField || slices.Contains(txType.DeductionFields, field.Key) {
+		if txType.IsQuantityOperand(field.Key) {
 			limit += describeCommonUnit(c)
 		}
 	}

@@ -16,7 +16,6 @@ const (
 	MaxNameLength    = 200
 	MaxMessageLength = 500
 	MaxRadiusM       = 1_000_000
-	MaxPhotoCount    = 5
 	MaxLocationCount = 10_000
 	// maxElementCount bounds the unit types, transaction types, rules, statuses and a type's fields.
 	maxElementCount = 200

@@ -33,8 +33,8 @@ func (v *validator) checkTxType(txType *model.TxType) {
 	v.requireText("code", txType.Code, maxKeyLength)
 	v.limitText("next status", txType.NextStatus, maxKeyLength)
 	requireKnown(v, "kind", txType.Kind, TxKinds)
-	v.require(txType.PhotoMin >= 0 && txType.PhotoMin <= MaxPhotoCount,
-		"the number of required photos is not between 0 and %d.", MaxPhotoCount)
+	v.require(txType.PhotoMin >= 0 && txType.PhotoMin <= model.MaxPhotoCount,
+		"the number of required photos is not between 0 and %d.", model.MaxPhotoCount)
 	v.require(DestinationModes.Has(txType.DestinationMode),
 		"the destination mode “%.80s” is neither optional nor required.", txType.DestinationMode)
 	v.require(txType.Kind == model.TxDispatch || txType.DestinationMode == "" && !txType.OffersTicket,
@@ -57,7 +57,7 @@ func (v *validator) checkTxType(txType *model.TxType) {
 
 func (v *validator) checkQuantity(txType *model.TxType) {
 	if txType.QuantityField == "" {
-		v.require(txType.Kind != model.TxMerge && txType.Kind != model.TxSplit,
+		v.require(!txType.Kind.UsesStockpile(),
 			"a stockpile movement needs a number field that is its quantity.")
 		v.require(len(txType.DeductionFields) == 0, "it subtracts a field, but no field is its quantity.")
 		return

@@ -26,11 +26,7 @@ func (s *Store) CanViewPhoto(ctx context.Context, scope model.Scope, photoID mod
 
 // canViewAnyChain reports whether one of the units was at, or is dispatched to, a location of the scope.
 func (s *Store) canViewAnyChain(ctx context.Context, scope model.Scope, keys []model.UnitKey) (bool, error) {
-	unitIDsByProject := map[model.ID][]string{}
-	for _, key := range keys {
-		unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
-	}
-	for projectID, unitIDs := range unitIDsByProject {
+	for projectID, unitIDs := range groupUnitIDsByProject(keys) {
 		if canView, err := s.canViewAnyChainOfProject(ctx, scope, projectID, unitIDs); canView || err != nil {
 			return canView, err
 		}

@@ -72,12 +72,8 @@ func selectByIDs[T any](ctx context.Context, queryer sqlx.QueryerContext, query 
 // selectByUnits runs a query whose parameters are a tenant, a project and a list of unit IDs,
 // as often as keys require.
 func selectByUnits[T any](ctx context.Context, queryer sqlx.QueryerContext, query string, tenantID model.ID, keys []model.UnitKey) ([]T, error) {
-	unitIDsByProject := map[model.ID][]string{}
-	for _, key := range keys {
-		unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
-	}
 	var rows []T
-	for projectID, unitIDs := range unitIDsByProject {
+	for projectID, unitIDs := range groupUnitIDsByProject(keys) {
 		for chunk := range slices.Chunk(unitIDs, maxRowsPerStatement) {
 			var chunkRows []T
 			if err := selectIn(ctx, queryer, &chunkRows, query, tenantID, projectID, chunk); err != nil {
@@ -87,4 +83,12 @@ func selectByUnits[T any](ctx context.Context, queryer sqlx.QueryerContext, quer
 		}
 	}
 	return rows, nil
+}
+
+func groupUnitIDsByProject(keys []model.UnitKey) map[model.ID][]string {
+	unitIDsByProject := map[model.ID][]string{}
+	for _, key := range keys {
+		unitIDsByProject[key.ProjectID] = append(unitIDsByProject[key.ProjectID], key.UnitID)
+	}
+	return unitIDsByProject
 }

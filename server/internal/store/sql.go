@@ -4,7 +4,6 @@ import (
 	"context"
 	"database/sql"
 	"database/sql/driver"
-	"encoding/json"
 	"errors"
 	"fmt"
 
@@ -90,21 +89,13 @@ type jsonColumn[T any] struct {
 	Data T
 }
 
-// Value returns a string, because MySQL refuses binary data in a JSON column.
+// Value implements driver.Valuer.
 func (c jsonColumn[T]) Value() (driver.Value, error) {
-	encoded, err := json.Marshal(c.Data)
-	return string(encoded), err
+	return model.EncodeJSONColumn(c.Data)
 }
 
 // Scan implements sql.Scanner.
 func (c *jsonColumn[T]) Scan(source any) error {
 	*c = jsonColumn[T]{}
-	if source == nil {
-		return nil
-	}
-	encoded, ok := source.([]byte)
-	if !ok {
-		return fmt.Errorf("scan JSON column: unexpected source type %T", source)
-	}
-	return json.Unmarshal(encoded, &c.Data)
+	return model.DecodeJSONColumn(source, &c.Data)
 }
