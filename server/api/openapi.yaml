@@ -629,11 +629,13 @@ components:
     From:
       name: from
       in: query
+      required: true
       description: First date, in the project's time zone. A range spans at most 10 years.
       schema: { $ref: '#/components/schemas/LocalDate' }
     To:
       name: to
       in: query
+      required: true
       description: Last date, inclusive.
       schema: { $ref: '#/components/schemas/LocalDate' }
     DeviceTime:

@@ -56,7 +56,7 @@ func TestEveryRouteAdmitsOnlyItsCallers(t *testing.T) {
 
 				router.ServeHTTP(response, scenario.newRequest(c, method, cmp.Or(rule.path, path), rule.body))
 
-				if actual := classifyResponse(response, scenario.expand(c, rule.evidence)); actual != rule.policy[c] {
+				if actual := classifyResponse(response, scenario.expandPlaceholders(c, rule.evidence)); actual != rule.policy[c] {
 					t.Errorf("%s: %s (status %d), expected %s", callerNames[c], actual, response.Code, rule.policy[c])
 				}
 			}
@@ -170,7 +170,7 @@ func storeTargetRecords(t *testing.T, s *services, target *ingesttest.Tenant) []
 	}
 }
 
-func (a *accessScenario) expand(c caller, text string) string {
+func (a *accessScenario) expandPlaceholders(c caller, text string) string {
 	return strings.NewReplacer(slices.Concat(a.placeholders, []string{
 		"{projectID}", a.projectIDs[c].String(), "{newID}", model.NewID().String(), "{now}", time.Now().UTC().Format(time.RFC3339Nano),
 	})...).Replace(text)
@@ -179,7 +179,7 @@ func (a *accessScenario) expand(c caller, text string) string {
 func (a *accessScenario) newRequest(c caller, method, path, body string) *http.Request {
 	query := "?project={projectID}&format=csv&from=" + time.Now().AddDate(0, 0, -2).Format(time.DateOnly) +
 		"&to=" + time.Now().AddDate(0, 0, 2).Format(time.DateOnly)
-	request := httptest.NewRequest(method, a.expand(c, path+query), strings.NewReader(a.expand(c, body)))
+	request := httptest.NewRequest(method, a.expandPlaceholders(c, path+query), strings.NewReader(a.expandPlaceholders(c, body)))
 	request.Header.Set("Authorization", "Bearer "+a.bearerTokens[c])
 	request.AddCookie(&http.Cookie{Name: "lodeline_session", Value: a.browserTokens[c]})
 	if strings.HasPrefix(path, "/admin/") {

@@ -54,7 +54,7 @@ func (w *workload) send(client apitest.Client, records []record, onAcknowledged 
 	for _, item := range records {
 		workers.Go(func() error {
 			if w.post(client, "/photos", item.photo) && w.post(client, "/transactions", item.capture) {
-				if count := w.acknowledge(item); onAcknowledged != nil {
+				if count := w.recordAcknowledgment(item); onAcknowledged != nil {
 					onAcknowledged(count)
 				}
 			}
@@ -73,7 +73,7 @@ func (w *workload) post(client apitest.Client, path string, body any) bool {
 	return err == nil && response.Status == http.StatusOK
 }
 
-func (w *workload) acknowledge(item record) (count int) {
+func (w *workload) recordAcknowledgment(item record) (count int) {
 	w.mutex.Lock()
 	defer w.mutex.Unlock()
 	w.acknowledged = append(w.acknowledged, item)

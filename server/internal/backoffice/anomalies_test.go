@@ -26,9 +26,9 @@ func newResolution(comment string) url.Values {
 
 func TestBulkResolveSettlesEveryMemberOfTheSelectedGroups(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
-	s.record(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
-	s.record(s.Receive, "TL-3", 2)
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
+	s.postCapture(s.Receive, "TL-3", 2)
 
 	s.admin.post(s.projectPath+"/anomalies", s.openPage("/anomalies").fillForm(newResolution("Known"))).
 		followRedirect().expectText("3 anomalies resolved.").expectText("No open anomaly")
@@ -36,18 +36,18 @@ func TestBulkResolveSettlesEveryMemberOfTheSelectedGroups(t *testing.T) {
 
 func TestBulkResolveSparesAnAnomalyThatOpenedAfterTheListWasShown(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
 	values := s.openPage("/anomalies").fillForm(newResolution("Known"))
 	s.clockOffset += time.Minute
-	s.record(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
 
 	s.admin.post(s.projectPath+"/anomalies", values).followRedirect().expectText("1 anomaly resolved.").expectText("TL-2")
 }
 
 func TestBulkResolveSparesGroupMembersThatTheFilterHides(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
-	s.record(s.LoadOut, "TL-2", 1, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.LoadOut, "TL-2", 1, fixture.WithDistantFix())
 	listPath := "/anomalies?location=" + s.Pit.ID.String()
 
 	s.admin.post(s.projectPath+listPath, s.openPage(listPath).fillForm(newResolution("Known"))).expectStatus(http.StatusSeeOther)
@@ -57,8 +57,8 @@ func TestBulkResolveSparesGroupMembersThatTheFilterHides(t *testing.T) {
 
 func TestOneMemberOfAGroupCanBeResolvedAlone(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
-	s.record(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-2", 1, fixture.WithDistantFix())
 	groupPath := "/anomalies?group=" + s.openPage("/anomalies").fillForm(nil).Get("selected")
 	values := s.openPage(groupPath).fillForm(newResolution("Known"))
 	values["selected"] = values["selected"][:1]
@@ -68,7 +68,7 @@ func TestOneMemberOfAGroupCanBeResolvedAlone(t *testing.T) {
 
 func TestBulkResolveNeedsAComment(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Receive, "TL-1", 0)
+	s.postCapture(s.Receive, "TL-1", 0)
 
 	s.admin.post(s.projectPath+"/anomalies", s.openPage("/anomalies").fillForm(newResolution(" "))).
 		expectStatus(http.StatusUnprocessableEntity).expectText("Add a comment").expectText("TL-1")
@@ -76,7 +76,7 @@ func TestBulkResolveNeedsAComment(t *testing.T) {
 
 func TestBulkResolveNeedsASelection(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Receive, "TL-1", 0)
+	s.postCapture(s.Receive, "TL-1", 0)
 	values := s.openPage("/anomalies").fillForm(newResolution("Known"))
 	values.Del("selected")
 
@@ -85,7 +85,7 @@ func TestBulkResolveNeedsASelection(t *testing.T) {
 
 func TestAnomalyPageKeepsAReviewInItsHistory(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithDistantFix())
 	anomalyPath := s.openPage("/anomalies").findPathSuffix("/anomalies")
 
 	s.admin.post(s.projectPath+anomalyPath, newResolution("The gate moved")).expectStatus(http.StatusSeeOther)
@@ -95,7 +95,7 @@ func TestAnomalyPageKeepsAReviewInItsHistory(t *testing.T) {
 
 func TestAnomalyWithAMissingPredecessorReadsAsWaiting(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Receive, "TL-1", 1, fixture.WithPrevious(s.NewCapture(s.LoadOut, "TL-1", fixture.StartTime)))
+	s.postCapture(s.Receive, "TL-1", 1, fixture.WithPrevious(s.NewCapture(s.LoadOut, "TL-1", fixture.StartTime)))
 
 	s.openPage("/anomalies").expectText("Waiting for the other phone to sync")
 }

@@ -26,14 +26,14 @@ func (s *recordSite) submitForm(pathSuffix string, overrides url.Values) respons
 
 func TestCorrectionShowsBesideTheOriginalValue(t *testing.T) {
 	s := newRecordSite(t)
-	weigh := s.record(s.Weigh, "TL-1", 0, fixture.WithGross("12.6"))
+	weigh := s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("12.6"))
 
 	s.submitForm(getCorrectionPath(weigh), newAmendment("21,6")).followRedirect().expectText("Gross weight: 12.6 changed to 21.6")
 }
 
 func TestCorrectionKeepsTheOtherValuesAndTheSignature(t *testing.T) {
 	s := newRecordSite(t)
-	weigh := s.record(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithValue("signature", fixture.NewSignature("R. Bouchard")))
+	weigh := s.postCapture(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithValue("signature", fixture.NewSignature("R. Bouchard")))
 
 	s.submitForm(getCorrectionPath(weigh), newAmendment("21")).followRedirect().
 		expectText("L52 4107").expectText("R. Bouchard").expectNoText("blank")
@@ -42,13 +42,13 @@ func TestCorrectionKeepsTheOtherValuesAndTheSignature(t *testing.T) {
 func TestCorrectionRefusesAnAmbiguousNumberWithBothReadings(t *testing.T) {
 	s := newRecordSite(t)
 
-	s.submitForm(getCorrectionPath(s.record(s.Weigh, "TL-1", 0)), newAmendment("21,600")).
+	s.submitForm(getCorrectionPath(s.postCapture(s.Weigh, "TL-1", 0)), newAmendment("21,600")).
 		expectStatus(http.StatusUnprocessableEntity).expectText("Write 21600 or 21.600")
 }
 
 func TestCorrectionFromAStaleFormDoesNotUndoAnother(t *testing.T) {
 	s := newRecordSite(t)
-	path := getCorrectionPath(s.record(s.Weigh, "TL-1", 0))
+	path := getCorrectionPath(s.postCapture(s.Weigh, "TL-1", 0))
 	staleValues := s.openPage(path).fillForm(newAmendment("22"))
 	s.submitForm(path, newAmendment("21")).expectStatus(http.StatusSeeOther)
 
@@ -57,7 +57,7 @@ func TestCorrectionFromAStaleFormDoesNotUndoAnother(t *testing.T) {
 
 func TestCorrectionSubmittedTwiceSucceedsTwice(t *testing.T) {
 	s := newRecordSite(t)
-	path := getCorrectionPath(s.record(s.Weigh, "TL-1", 0))
+	path := getCorrectionPath(s.postCapture(s.Weigh, "TL-1", 0))
 	values := s.openPage(path).fillForm(newAmendment("21"))
 
 	for range 2 {
@@ -68,7 +68,7 @@ func TestCorrectionSubmittedTwiceSucceedsTwice(t *testing.T) {
 func TestVoidedTransactionLeavesTheTotals(t *testing.T) {
 	s := newRecordSite(t)
 
-	s.submitForm(getCorrectionPath(s.record(s.Weigh, "TL-1", 0)), url.Values{"kind": {"void"}, "reason": {"Wrong truck"}}).
+	s.submitForm(getCorrectionPath(s.postCapture(s.Weigh, "TL-1", 0)), url.Values{"kind": {"void"}, "reason": {"Wrong truck"}}).
 		followRedirect().expectText("Voided: Wrong truck")
 
 	s.openPage("").expectText("No quantity was recorded")
@@ -76,7 +76,7 @@ func TestVoidedTransactionLeavesTheTotals(t *testing.T) {
 
 func TestProjectWithoutCorrectionsOffersNone(t *testing.T) {
 	s := newRecordSite(t, func(project *fixture.Project) { project.Configuration.Project.AllowCorrections = false })
-	s.record(s.Weigh, "TL-1", 0)
+	s.postCapture(s.Weigh, "TL-1", 0)
 
 	s.openPage("/units/TL-1").expectNoText("Correct")
 	s.openPage("/transactions").expectNoText("paper ticket")
@@ -92,7 +92,7 @@ func (s *recordSite) submitLateLoadOut(overrides url.Values) response {
 
 func TestLateEntryJoinsTheChainAtItsLocalTime(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Receive, "TL-1", 1)
+	s.postCapture(s.Receive, "TL-1", 1)
 
 	s.submitLateLoadOut(nil).followRedirect().
 		expectText("1 Load out Late entry").expectText("North pit · 1 Jun 2026, 07:15").expectText("No longer applies")

@@ -46,7 +46,7 @@ func TestSavingAnUntouchedFormChangesNothing(t *testing.T) {
 	}
 
 	for _, path := range paths {
-		admin.save(path, nil)
+		admin.saveForm(path, nil)
 	}
 
 	expectNoDraft(admin)
@@ -55,7 +55,7 @@ func TestSavingAnUntouchedFormChangesNothing(t *testing.T) {
 func TestAddedLocationWaitsInTheDraft(t *testing.T) {
 	s, admin := newAdminSite(t)
 
-	admin.save(s.projectPath+"/locations/new", url.Values{"name": {"Quay"}, "lat": {"45,5"}, "lng": {"73.6 W"}, "kind": {"disposal"}}).
+	admin.saveForm(s.projectPath+"/locations/new", url.Values{"name": {"Quay"}, "lat": {"45,5"}, "lng": {"73.6 W"}, "kind": {"disposal"}}).
 		expectText("1 change is not on the phones yet. They run version 1.").
 		expectText("Quay New Disposal site 45.50000, -73.60000 200 m Weigh, Receive, Refuse, Dispose")
 }
@@ -81,7 +81,7 @@ func TestSecondEditOfOneElementIsRefused(t *testing.T) {
 	s, admin := newAdminSite(t)
 	path := s.getElementPath("/locations", s.configuration.Locations[0].ID, "edit")
 	staleForm := s.signInAs(model.RoleAdmin).openForm(path)
-	admin.save(path, url.Values{"radius": {"300"}})
+	admin.saveForm(path, url.Values{"radius": {"300"}})
 
 	staleForm.submit(url.Values{"name": {"Pit 1"}}).expectText("Someone else changed this").expectText("Radius from 300 m to 200 m")
 
@@ -94,7 +94,7 @@ func TestSavingAgainAfterAConflictOverwrites(t *testing.T) {
 	s, admin := newAdminSite(t)
 	path := s.getElementPath("/locations", s.configuration.Locations[0].ID, "edit")
 	staleForm := admin.openForm(path)
-	admin.save(path, url.Values{"radius": {"300"}})
+	admin.saveForm(path, url.Values{"radius": {"300"}})
 	conflict := staleForm.submit(url.Values{"radius": {"400"}})
 
 	admin.post(path, conflict.getFormValues()).followRedirect().expectText("400 m")
@@ -103,7 +103,7 @@ func TestSavingAgainAfterAConflictOverwrites(t *testing.T) {
 func TestEditsOfDifferentElementsAreBothKept(t *testing.T) {
 	s, admin := newAdminSite(t)
 	otherForm := s.signInAs(model.RoleAdmin).openForm(s.getElementPath("/locations", s.configuration.Locations[1].ID, "edit"))
-	admin.save(s.getElementPath("/locations", s.configuration.Locations[0].ID, "edit"), url.Values{"radius": {"300"}})
+	admin.saveForm(s.getElementPath("/locations", s.configuration.Locations[0].ID, "edit"), url.Values{"radius": {"300"}})
 
 	otherForm.submit(url.Values{"radius": {"400"}}).followRedirect().expectText("300 m").expectText("400 m")
 }
@@ -134,7 +134,7 @@ func TestInvalidRegularExpressionIsRefused(t *testing.T) {
 func TestNewTypeIsOfferedAtTheChosenKindsOfLocation(t *testing.T) {
 	s, admin := newAdminSite(t)
 
-	admin.save(s.projectPath+"/transaction-types/new", url.Values{"name": {"Échantillon"}, "locationKinds": {"disposal"}})
+	admin.saveForm(s.projectPath+"/transaction-types/new", url.Values{"name": {"Échantillon"}, "locationKinds": {"disposal"}})
 
 	c := admin.getDraft().Configuration
 	txType := c.TxTypes[len(c.TxTypes)-1]
@@ -147,7 +147,7 @@ func TestNewTypeGetsTheFieldThatItsKindNeeds(t *testing.T) {
 	s, admin := newAdminSite(t)
 
 	for kind, expected := range map[string]string{"reject": "Reason New Text Required", "merge": "Quantity New Number Required"} {
-		admin.save(s.projectPath+"/transaction-types/new", url.Values{"name": {"Type " + kind}, "kind": {kind}}).expectText(expected)
+		admin.saveForm(s.projectPath+"/transaction-types/new", url.Values{"name": {"Type " + kind}, "kind": {kind}}).expectText(expected)
 	}
 }
 
@@ -162,7 +162,7 @@ func TestRemovingATypeRemovesItsRules(t *testing.T) {
 func TestNumberFieldCanBeSubtractedFromTheQuantity(t *testing.T) {
 	s, admin := newAdminSite(t)
 
-	admin.save(s.getElementPath("/transaction-types", s.configuration.TxTypes[0].ID, "fields/new"),
+	admin.saveForm(s.getElementPath("/transaction-types", s.configuration.TxTypes[0].ID, "fields/new"),
 		url.Values{"name": {"Water"}, "kind": {"number"}, "role": {"deduction"}}).expectText("Gross weight − Tare − Water")
 }
 
@@ -193,9 +193,9 @@ func TestStatusThatATypeSetsCannotBeRemoved(t *testing.T) {
 
 func TestAddedStatusIsOfferedToRules(t *testing.T) {
 	s, admin := newAdminSite(t)
-	admin.save(s.projectPath+"/statuses/new", url.Values{"name": {"On hold"}})
+	admin.saveForm(s.projectPath+"/statuses/new", url.Values{"name": {"On hold"}})
 
-	admin.save(s.projectPath+"/rules/new", url.Values{"kind": {"forbiddenPrior"}, "statuses": {"on_hold"}, "severity": {"block"}}).
+	admin.saveForm(s.projectPath+"/rules/new", url.Values{"kind": {"forbiddenPrior"}, "statuses": {"on_hold"}, "severity": {"block"}}).
 		expectText("All types The unit must not be On hold New Block")
 }
 
@@ -215,7 +215,7 @@ func TestRuleCannotCheckAFieldThatItsTypeLacks(t *testing.T) {
 
 func TestLocationWithRecordsCannotBeRemoved(t *testing.T) {
 	s := newRecordSite(t)
-	capture := s.record(s.LoadOut, "TL-00001", 1)
+	capture := s.postCapture(s.LoadOut, "TL-00001", 1)
 
 	s.admin.post(s.getElementPath("/locations", capture.LocationID, "remove"), nil).expectText("Loads were recorded at this location")
 }

@@ -1,9 +1,7 @@
 package backoffice
 
 import (
-	"errors"
 	"fmt"
-	"net/http"
 	"net/url"
 	"regexp"
 	"slices"
@@ -176,18 +174,4 @@ func (f *form) readOption(name string, options []option) string {
 
 func readLabel[T ~string](f *form, name string, labels projects.Labels[T]) T {
 	return T(f.readOption(name, listOptions(labels)))
-}
-
-// renderFormError renders p again with the reason of a *model.Error above its form, so that
-// nothing typed is lost. It returns any other error.
-func (s *Server) renderFormError(w http.ResponseWriter, r *request, p page, err error) error {
-	known, ok := errors.AsType[*model.Error](err)
-	if !ok {
-		return err
-	}
-	p.Form.Problems = append(p.Form.Problems, strings.Split(known.Reason, "\n")...)
-	if description, isExpected := describeError(err); isExpected {
-		p.Status = description.status
-	}
-	return s.render(w, r, p)
 }

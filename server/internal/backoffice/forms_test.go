@@ -31,8 +31,8 @@ func (f openForm) submit(changes url.Values) response {
 	return f.browser.post(f.path, values)
 }
 
-// save submits changes to the form at path, expects success, and returns the next page.
-func (b *browser) save(path string, changes url.Values) response {
+// saveForm submits changes to the form at path, expects success, and returns the next page.
+func (b *browser) saveForm(path string, changes url.Values) response {
 	b.site.t.Helper()
 	return b.openForm(path).submit(changes).followRedirect()
 }

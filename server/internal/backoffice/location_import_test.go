@@ -18,7 +18,7 @@ func previewImport(b *browser, previous response, changes url.Values, content st
 		values.Set(name, changes.Get(name))
 	}
 	values.Set("preview", "on")
-	return b.upload(b.site.projectPath+"/locations/import", values, content)
+	return b.uploadFile(b.site.projectPath+"/locations/import", values, content)
 }
 
 func chooseImportFile(b *browser, content string) response {
@@ -26,7 +26,7 @@ func chooseImportFile(b *browser, content string) response {
 }
 
 func confirmImport(b *browser, preview response, content string) response {
-	return b.upload(b.site.projectPath+"/locations/import", preview.getFormValues(), content)
+	return b.uploadFile(b.site.projectPath+"/locations/import", preview.getFormValues(), content)
 }
 
 func TestPreviewShowsRowsAndProblemsAndChangesNothing(t *testing.T) {

@@ -137,8 +137,8 @@ func (b *browser) post(path string, values url.Values) response {
 	return b.send(newFormRequest(path, values))
 }
 
-// upload posts values with content as the input "file".
-func (b *browser) upload(path string, values url.Values, content string) response {
+// uploadFile posts values with content as the input "file".
+func (b *browser) uploadFile(path string, values url.Values, content string) response {
 	var body bytes.Buffer
 	// Writes to a buffer cannot fail.
 	writer := multipart.NewWriter(&body)

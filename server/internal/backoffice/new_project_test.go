@@ -13,7 +13,7 @@ import (
 func submitNewProject(b *browser, values url.Values, file string) response {
 	values.Set("name", "Harbour works")
 	values.Set("timeZone", "Europe/Paris")
-	return b.upload("/admin/new-project", values, file)
+	return b.uploadFile("/admin/new-project", values, file)
 }
 
 func TestAdministratorWithoutAProjectCreatesOneFromATemplate(t *testing.T) {

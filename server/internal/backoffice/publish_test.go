@@ -10,7 +10,7 @@ import (
 
 func renameProject(b *browser, name string) {
 	b.site.t.Helper()
-	b.save(b.site.projectPath+"/settings", url.Values{"name": {name}})
+	b.saveForm(b.site.projectPath+"/settings", url.Values{"name": {name}})
 }
 
 func TestReviewShowsWhatChanged(t *testing.T) {
@@ -24,7 +24,7 @@ func TestPublishingCreatesTheNextVersion(t *testing.T) {
 	s, admin := newAdminSite(t)
 	renameProject(admin, "Canal works")
 
-	admin.save(s.projectPath+"/publish", nil).expectText("Version 2 is published")
+	admin.saveForm(s.projectPath+"/publish", nil).expectText("Version 2 is published")
 
 	if name := admin.getDraft().Published.Project.Name; name != "Canal works" {
 		t.Errorf("published name = %q, expected Canal works", name)
@@ -42,7 +42,7 @@ func TestPublishingShowsTheReviewAgainAfterAnotherEdit(t *testing.T) {
 
 func TestReviewWarnsOfAChangedUnitOfMeasure(t *testing.T) {
 	s, admin := newAdminSite(t)
-	admin.save(s.projectPath+"/unit-types/"+s.configuration.UnitTypes[0].ID.String()+"/edit", url.Values{"quantityUnit": {"m3"}})
+	admin.saveForm(s.projectPath+"/unit-types/"+s.configuration.UnitTypes[0].ID.String()+"/edit", url.Values{"quantityUnit": {"m3"}})
 
 	admin.get(s.projectPath + "/publish").expectText("changes its unit of measure")
 }
@@ -77,7 +77,7 @@ func TestDiscardingRestoresThePublishedVersion(t *testing.T) {
 func TestAuditLogNamesWhoPublishedWhat(t *testing.T) {
 	s, admin := newAdminSite(t)
 	renameProject(admin, "Canal works")
-	admin.save(s.projectPath+"/publish", nil)
+	admin.saveForm(s.projectPath+"/publish", nil)
 
 	admin.get(s.projectPath + "/audit-log").
 		expectText("Ana Roy Published version 2 Changed project settings “Canal works”: was “Contaminated soil”")

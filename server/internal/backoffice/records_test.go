@@ -38,8 +38,8 @@ func newRecordSite(t *testing.T, edits ...func(*fixture.Project)) *recordSite {
 	return s
 }
 
-// record submits a capture of the operator, made hours after fixture.StartTime. It may be rejected.
-func (s *recordSite) record(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
+// postCapture submits a capture of the operator, made hours after fixture.StartTime. It may be rejected.
+func (s *recordSite) postCapture(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
 	s.t.Helper()
 	capture := s.NewCapture(txType, unitID, fixture.AddHours(hours), options...)
 	if _, err := s.Ingest.Submit(s.t.Context(), s.operator, nil, ingesttest.Encode(s.t, capture)); err != nil {
@@ -69,9 +69,9 @@ func (r response) fillForm(overrides url.Values) url.Values {
 
 func TestNoRecordPageAddsTheWeighingsOfOneTruck(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.LoadOut, "TL-1", 0, fixture.WithGross("20"), fixture.WithLocation(s.Landfill))
-	s.record(s.Weigh, "TL-1", 1, fixture.WithGross("21.5"))
-	s.record(s.Receive, "TL-1", 2, fixture.WithGross("21.4"))
+	s.postCapture(s.LoadOut, "TL-1", 0, fixture.WithGross("20"), fixture.WithLocation(s.Landfill))
+	s.postCapture(s.Weigh, "TL-1", 1, fixture.WithGross("21.5"))
+	s.postCapture(s.Receive, "TL-1", 2, fixture.WithGross("21.4"))
 
 	for _, pathSuffix := range []string{"", "/transactions", "/units/TL-1"} {
 		page := s.openPage(pathSuffix).expectText("20 t").expectText("21.5 t").expectText("21.4 t")
@@ -97,7 +97,7 @@ func TestRecordPagesOfAnEmptyProjectSayWhatComesNext(t *testing.T) {
 
 func TestRecordPagesShowASupervisorNothingOfAnotherLocation(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.LoadOut, "TL-1", 0, fixture.WithDistantFix())
+	s.postCapture(s.LoadOut, "TL-1", 0, fixture.WithDistantFix())
 	supervisor := s.signInAs(model.RoleSupervisor, s.Landfill.ID)
 
 	for _, pathSuffix := range []string{"", "/transactions", "/anomalies", "/in-transit"} {
@@ -111,15 +111,15 @@ func TestProjectWithoutDestinationsLinksToNoInTransitPage(t *testing.T) {
 		project.LoadOut.DestinationMode = ""
 		project.Configuration.Rules = nil
 	})
-	s.record(s.Weigh, "TL-1", 0)
+	s.postCapture(s.Weigh, "TL-1", 0)
 
 	s.openPage("").expectNoText("In transit")
 }
 
 func TestOverviewChartsALongRangeByMonth(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", -24)
-	s.record(s.Weigh, "TL-2", -48)
+	s.postCapture(s.Weigh, "TL-1", -24)
+	s.postCapture(s.Weigh, "TL-2", -48)
 
 	s.openPage("?from=2026-01-01&to=2026-06-30").expectText("Apr 2026 0 May 2026 2 Jun 2026 0")
 }
@@ -132,8 +132,8 @@ func TestOverviewExplainsAReversedRange(t *testing.T) {
 
 func TestRegisterFindsATransactionByPlate(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
-	s.record(s.Weigh, "TL-2", 0, fixture.WithValue("plate", "F37 2254"))
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
+	s.postCapture(s.Weigh, "TL-2", 0, fixture.WithValue("plate", "F37 2254"))
 
 	s.openPage("/transactions?query=l52").expectText("TL-1").expectNoText("TL-2")
 }
@@ -141,22 +141,22 @@ func TestRegisterFindsATransactionByPlate(t *testing.T) {
 func TestRegisterDatesAreInclusiveAndLocal(t *testing.T) {
 	s := newRecordSite(t)
 	// These are 23:30 on 31 May and 00:30 on 1 June in Toronto.
-	s.record(s.Weigh, "TL-1", -8.5)
-	s.record(s.Weigh, "TL-2", -7.5)
+	s.postCapture(s.Weigh, "TL-1", -8.5)
+	s.postCapture(s.Weigh, "TL-2", -7.5)
 
 	s.openPage("/transactions?from=2026-05-31&to=2026-05-31").expectText("TL-1").expectNoText("TL-2")
 }
 
 func TestUnitPageKeepsMarkupInAValueAsText(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "<b>L52</b>"))
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "<b>L52</b>"))
 
 	s.openPage("/units/TL-1").expectText("<b>L52</b>")
 }
 
 func TestUnitPageNamesATypeAndALocationThatWereRemoved(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0)
+	s.postCapture(s.Weigh, "TL-1", 0)
 	replacement := fixture.NewProject().Configuration
 	replacement.Project.ID = s.ID
 	replacement.Locations[3].Name, replacement.TxTypes[1].Name = "Other site", "Other step"
@@ -169,9 +169,9 @@ func TestUnitPageNamesATypeAndALocationThatWereRemoved(t *testing.T) {
 
 // recordLongChain gives TL-1 one transaction more than a page holds, and returns the first.
 func (s *recordSite) recordLongChain() model.Capture {
-	first := s.record(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "first plate"))
+	first := s.postCapture(s.Weigh, "TL-1", 0, fixture.WithValue("plate", "first plate"))
 	for number := range 50 {
-		s.record(s.Weigh, "TL-1", 1+float64(number)/10, fixture.WithValue("plate", "later plate"))
+		s.postCapture(s.Weigh, "TL-1", 1+float64(number)/10, fixture.WithValue("plate", "later plate"))
 	}
 	return first
 }
@@ -192,9 +192,9 @@ func TestUnitPageOpensAtTheLinkedTransaction(t *testing.T) {
 
 func TestStockpilePageShowsItsBalanceAndOrigins(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.LoadOut, "TL-1", 0)
-	s.record(s.Deposit, "TL-1", 1)
-	s.record(s.Withdraw, "TL-2", 2, fixture.WithGross("5"))
+	s.postCapture(s.LoadOut, "TL-1", 0)
+	s.postCapture(s.Deposit, "TL-1", 1)
+	s.postCapture(s.Withdraw, "TL-2", 2, fixture.WithGross("5"))
 
 	s.openPage("/units/SP-1").expectText("Balance 15 t").expectText("North pit · 15 t 100%")
 }
@@ -206,7 +206,7 @@ func TestPhotoIsServedOnlyWithItsChain(t *testing.T) {
 	if err := s.Photos.Save(t.Context(), s.operator.User, upload); err != nil {
 		t.Fatal(err)
 	}
-	s.record(s.LoadOut, "TL-1", 0, fixture.WithPhotos(photoID))
+	s.postCapture(s.LoadOut, "TL-1", 0, fixture.WithPhotos(photoID))
 	photoPath := s.projectPath + "/photos/" + photoID.String()
 
 	s.signInAs(model.RoleSupervisor, s.Pit.ID).get(photoPath).expectStatus(http.StatusOK)
@@ -215,8 +215,8 @@ func TestPhotoIsServedOnlyWithItsChain(t *testing.T) {
 
 func TestInTransitMarksOnlyTheOverdueUnit(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.LoadOut, "TL-1", -14)
-	s.record(s.LoadOut, "TL-2", 9)
+	s.postCapture(s.LoadOut, "TL-1", -14)
+	s.postCapture(s.LoadOut, "TL-2", 9)
 	if err := s.Ingest.FlagOverdueUnits(t.Context()); err != nil {
 		t.Fatal(err)
 	}

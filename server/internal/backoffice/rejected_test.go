@@ -17,7 +17,7 @@ func (s *recordSite) getRejectionPath() string {
 
 func TestRejectedTransactionShowsItsReasonAndValues(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
 
 	s.admin.get(s.getRejectionPath()).expectText("Gross weight must be at least 0.").expectText("Gross weight -3")
 }
@@ -33,8 +33,8 @@ func TestUnreadablePayloadIsShownAsItWasSent(t *testing.T) {
 
 func TestRejectedTransactionIsHiddenFromTheAdministratorOfAnotherProject(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
-	s.record(s.Weigh, "TL-2", 0, func(capture *model.Capture) { capture.ProjectID = model.NewID() })
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
+	s.postCapture(s.Weigh, "TL-2", 0, func(capture *model.Capture) { capture.ProjectID = model.NewID() })
 	other := newSiteWithProject(t, s.tenant, fixture.NewProject().Configuration)
 
 	other.signInAs(model.RoleAdmin).get(other.projectPath + "/rejected").expectText("Nothing to review")
@@ -43,7 +43,7 @@ func TestRejectedTransactionIsHiddenFromTheAdministratorOfAnotherProject(t *test
 func TestResubmitAcceptsTheTransactionOfADeactivatedUser(t *testing.T) {
 	s := newRecordSite(t)
 	s.operator.User.DeactivatedAt = new(fixture.StartTime)
-	s.record(s.Weigh, "TL-1", 1)
+	s.postCapture(s.Weigh, "TL-1", 1)
 
 	s.admin.post(s.getRejectionPath()+"/resubmit", nil).followRedirect().expectText("Nothing to review")
 
@@ -52,7 +52,7 @@ func TestResubmitAcceptsTheTransactionOfADeactivatedUser(t *testing.T) {
 
 func TestFailedResubmissionGivesTheReasonAndStaysPending(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
 
 	s.admin.post(s.getRejectionPath()+"/resubmit", nil).expectStatus(http.StatusUnprocessableEntity).expectText("Rejected again")
 
@@ -61,7 +61,7 @@ func TestFailedResubmissionGivesTheReasonAndStaysPending(t *testing.T) {
 
 func TestDismissedTransactionStaysReadableAndIsAudited(t *testing.T) {
 	s := newRecordSite(t)
-	s.record(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
+	s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
 
 	s.admin.post(s.getRejectionPath()+"/dismiss", nil).followRedirect().expectText("Nothing to review")
 

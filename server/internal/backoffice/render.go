@@ -137,3 +137,17 @@ func pluralize(count int, singular, plural string) string {
 	}
 	return display.FormatCount(count) + " " + plural
 }
+
+// renderFormError renders p again with the reason of a *model.Error above its form, so that
+// nothing typed is lost. It returns any other error.
+func (s *Server) renderFormError(w http.ResponseWriter, r *request, p page, err error) error {
+	known, ok := errors.AsType[*model.Error](err)
+	if !ok {
+		return err
+	}
+	p.Form.Problems = append(p.Form.Problems, strings.Split(known.Reason, "\n")...)
+	if description, isExpected := describeError(err); isExpected {
+		p.Status = description.status
+	}
+	return s.render(w, r, p)
+}

@@ -1,9 +1,7 @@
 package backoffice
 
 import (
-	"cmp"
 	"errors"
-	"fmt"
 	"net/http"
 
 	"lodeline/internal/model"
@@ -188,34 +186,4 @@ func (s *Server) renderProfileError(w http.ResponseWriter, r *request, p page, e
 		return s.render(w, r, p)
 	}
 	return s.renderFormError(w, r, p, err)
-}
-
-// recordProfileAudit logs a saved profile in each project that the user was or is in. An entry
-// names only its own project's locations, since its readers may not know the others.
-func (s *Server) recordProfileAudit(r *request, data userForm, saved model.User, summary string) error {
-	for _, project := range data.Projects {
-		c := project.Configuration
-		if c.Project.ID != r.Configuration.Project.ID && !data.User.Scope().HasProject(c.Project.ID) && !saved.Scope().HasProject(c.Project.ID) {
-			continue
-		}
-		details := []string{"Now: " + describeProfile(c, saved)}
-		if !data.User.ID.IsZero() {
-			details = append(details, "Before: "+describeProfile(c, data.User))
-		}
-		err := s.Store.CreateAuditEntry(r.Context(), model.AuditEntry{
-			TenantID: saved.TenantID, ProjectID: c.Project.ID, UserID: &r.User.ID, Summary: summary, Details: details, CreatedAt: s.Now(),
-		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-func describeProfile(c *model.Configuration, user model.User) string {
-	access := "No access"
-	if membership, isMember := user.Scope().FindMembership(c.Project.ID); isMember {
-		access = describeMembership(c, membership)
-	}
-	return fmt.Sprintf("%s · %s · %s · %s", user.DisplayName, roles.GetText(user.Role), access, cmp.Or(user.Email, "No email"))
 }

@@ -1,9 +1,7 @@
 package backoffice
 
 import (
-	"cmp"
 	"net/http"
-	"slices"
 	"strings"
 
 	"lodeline/internal/display"
@@ -114,27 +112,4 @@ func (s *Server) setUserActive(isActive bool, verb string) handlerFunc {
 		}
 		return redirect(w, r, r.getProjectPath(usersPath), summary+".")
 	}
-}
-
-func describeUser(user model.User) string {
-	return user.DisplayName + " (" + user.Username + ")"
-}
-
-// recordUserAudit appends a change of subject to the log of each of their projects and of the
-// request's project. On a page for guests, subject made the change.
-func (s *Server) recordUserAudit(r *request, subject model.User, summary string) error {
-	projectIDs := subject.Scope().ProjectIDs()
-	if r.Configuration != nil && !slices.Contains(projectIDs, r.Configuration.Project.ID) {
-		projectIDs = append(projectIDs, r.Configuration.Project.ID)
-	}
-	for _, projectID := range projectIDs {
-		err := s.Store.CreateAuditEntry(r.Context(), model.AuditEntry{
-			TenantID: subject.TenantID, ProjectID: projectID, UserID: new(cmp.Or(r.User.ID, subject.ID)),
-			Summary: summary, CreatedAt: s.Now(),
-		})
-		if err != nil {
-			return err
-		}
-	}
-	return nil
 }

@@ -49,7 +49,7 @@ func TestUserCanBeLimitedToALocation(t *testing.T) {
 	s, admin := newAdminSite(t)
 	operator, landfill := s.createUser(model.RoleOperator), s.configuration.Locations[1]
 
-	admin.save(s.getElementPath("/users", operator.ID, "edit"), s.limitToLocations(landfill.ID.String()))
+	admin.saveForm(s.getElementPath("/users", operator.ID, "edit"), s.limitToLocations(landfill.ID.String()))
 
 	if membership := s.getUser(operator.ID).Memberships[0]; membership.HasAllLocations || !slices.Equal(membership.LocationIDs, []model.ID{landfill.ID}) {
 		t.Errorf("membership = %+v, expected only the landfill", membership)
@@ -67,7 +67,7 @@ func TestSecondEditOfOneUserIsRefused(t *testing.T) {
 	s, admin := newAdminSite(t)
 	path := s.getElementPath("/users", s.createUser(model.RoleSupervisor).ID, "edit")
 	staleForm := admin.openForm(path)
-	admin.save(path, url.Values{"role": {"operator"}})
+	admin.saveForm(path, url.Values{"role": {"operator"}})
 
 	staleForm.submit(url.Values{"name": {"Ana Roy-Silva"}}).expectText("Someone else changed this")
 }
@@ -104,7 +104,7 @@ func TestDeactivatedUserCanBeReactivated(t *testing.T) {
 
 func TestAuditLogShowsAUserBeforeAndAfter(t *testing.T) {
 	s, admin := newAdminSite(t)
-	admin.save(s.getElementPath("/users", s.createUser(model.RoleOperator).ID, "edit"), url.Values{"role": {"supervisor"}})
+	admin.saveForm(s.getElementPath("/users", s.createUser(model.RoleOperator).ID, "edit"), url.Values{"role": {"supervisor"}})
 
 	admin.get(s.projectPath + "/audit-log").expectText("Now: Ana Roy · Supervisor · All locations · No email Before: Ana Roy · Operator")
 }

@@ -85,11 +85,10 @@ func (m *mixer) getHolder(unitID string) *holder {
 	return m.holders[unitID]
 }
 
-// finish applies the rest of a unit's chain.
-func (m *mixer) finish(unitID string) *holder {
+func (m *mixer) applyRemainingTransactions(unitID string) *holder {
 	unit := m.getHolder(unitID)
 	for len(unit.remaining) > 0 {
-		m.advance(unit)
+		m.applyNextTransaction(unit)
 	}
 	return unit
 }
@@ -108,11 +107,11 @@ func (m *mixer) getInflow(transaction *model.Transaction) mixture {
 		if source.isAdvancing || len(source.remaining) == 0 {
 			return newPureMixture(unknownOrigin, getTotalQuantity(transaction))
 		}
-		m.advance(source)
+		m.applyNextTransaction(source)
 	}
 }
 
-func (m *mixer) advance(unit *holder) {
+func (m *mixer) applyNextTransaction(unit *holder) {
 	transaction := unit.remaining[0]
 	unit.remaining = unit.remaining[1:]
 	if transaction.IsVoided {

@@ -43,7 +43,7 @@ func listFlowPartners(transactions []*model.Transaction, selectPartner func(sour
 // TraceOrigins returns where the content of unitID came from, largest share first, in quantityUnit.
 // network must hold the unit and, transitively, its sources.
 func TraceOrigins(network Network, unitID string, quantityUnit model.QuantityUnit) []model.Origin {
-	content := newMixer(network, "").finish(unitID).content
+	content := newMixer(network, "").applyRemainingTransactions(unitID).content
 	origins := []model.Origin{}
 	for locationID, share := range content.shares {
 		origin := model.Origin{
@@ -79,7 +79,7 @@ func TraceDestinations(network Network, unitID string, quantityUnit model.Quanti
 		if holderID == unitID {
 			continue
 		}
-		for _, held := range mixer.finish(holderID).listHoldings() {
+		for _, held := range mixer.applyRemainingTransactions(holderID).listHoldings() {
 			if quantity := roundQuantity(held.shares[tracedOrigin]*held.quantity, quantityUnit); !quantity.IsZero() {
 				destinations = append(destinations, model.Destination{UnitID: holderID, LocationID: held.locationID, Quantity: quantity})
 			}

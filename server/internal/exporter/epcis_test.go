@@ -45,9 +45,9 @@ func TestEPCISDocumentWithoutTransactionsIsValidJSON(t *testing.T) {
 
 func TestEPCISBusinessStepFollowsTheKind(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
-	e.post(e.Weigh, "TL-1", 1)
-	e.post(e.Receive, "TL-1", 2)
+	e.postCapture(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.Weigh, "TL-1", 1)
+	e.postCapture(e.Receive, "TL-1", 2)
 
 	events := e.exportEvents(3)
 
@@ -59,7 +59,7 @@ func TestEPCISBusinessStepFollowsTheKind(t *testing.T) {
 
 func TestEPCISQuantityHasItsUnitCode(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Weigh, "BIN-1", 0, fixture.WithGross("850.5"))
+	e.postCapture(e.Weigh, "BIN-1", 0, fixture.WithGross("850.5"))
 
 	expected := []quantityElement{{"urn:lodeline:" + e.ID.String() + ":unit:BIN-1", 850.5, "KGM"}}
 	if diff := cmp.Diff(expected, e.exportEvents(1)[0].QuantityList); diff != "" {
@@ -69,7 +69,7 @@ func TestEPCISQuantityHasItsUnitCode(t *testing.T) {
 
 func TestEPCISSplitTransformsTheStockpileIntoTheUnit(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Withdraw, "TL-1", 0)
+	e.postCapture(e.Withdraw, "TL-1", 0)
 
 	split := e.exportEvents(1)[0]
 
@@ -81,7 +81,7 @@ func TestEPCISSplitTransformsTheStockpileIntoTheUnit(t *testing.T) {
 
 func TestEPCISAmendmentDeclaresTheErrorAndAddsACorrectiveEvent(t *testing.T) {
 	e := newExportTest(t)
-	e.correct(e.post(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
+	e.correctCapture(e.postCapture(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
 
 	events := e.exportEvents(3)
 
@@ -97,7 +97,7 @@ func TestEPCISAmendmentDeclaresTheErrorAndAddsACorrectiveEvent(t *testing.T) {
 
 func TestEPCISVoidDeclaresThatTheEventDidNotOccur(t *testing.T) {
 	e := newExportTest(t)
-	e.correct(e.post(e.Weigh, "TL-1", 0), nil)
+	e.correctCapture(e.postCapture(e.Weigh, "TL-1", 0), nil)
 
 	if declaration := e.exportEvents(2)[1].ErrorDeclaration; declaration.Reason != "did_not_occur" {
 		t.Errorf("declaration = %+v", declaration)

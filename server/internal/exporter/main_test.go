@@ -45,16 +45,16 @@ func newExportTest(t *testing.T) *exportTest {
 	}
 }
 
-// post ingests one capture, the given number of hours after fixture.StartTime.
-func (e *exportTest) post(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
+// postCapture ingests one capture, the given number of hours after fixture.StartTime.
+func (e *exportTest) postCapture(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
 	e.t.Helper()
 	capture := e.NewCapture(txType, unitID, fixture.AddHours(hours), options...)
 	e.Post(capture)
 	return capture
 }
 
-// correct amends capture with values, or voids it if they are nil.
-func (e *exportTest) correct(capture model.Capture, values model.Values) model.Correction {
+// correctCapture amends capture with values, or voids it if they are nil.
+func (e *exportTest) correctCapture(capture model.Capture, values model.Values) model.Correction {
 	e.t.Helper()
 	correction := model.Correction{ID: model.NewID(), TransactionID: capture.ID, Kind: model.CorrectionAmend, Values: values, Reason: "Misread ticket"}
 	if values == nil {

@@ -15,9 +15,9 @@ func (e *exportTest) exportMovements() []byte {
 
 func TestMovementComparesDispatchAndArrival(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
-	e.post(e.Weigh, "TL-1", 1, fixture.WithGross("21.5"))
-	e.post(e.Receive, "TL-1", 2, fixture.WithGross("19.5"))
+	e.postCapture(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
+	e.postCapture(e.Weigh, "TL-1", 1, fixture.WithGross("21.5"))
+	e.postCapture(e.Receive, "TL-1", 2, fixture.WithGross("19.5"))
 
 	content := e.exportMovements()
 
@@ -33,8 +33,8 @@ func TestMovementComparesDispatchAndArrival(t *testing.T) {
 func TestMovementIncludesAnArrivalAfterTheRange(t *testing.T) {
 	e := newExportTest(t)
 	e.SetNow(fixture.AddHours(48))
-	e.post(e.LoadOut, "TL-1", 15)
-	e.post(e.Receive, "TL-1", 17)
+	e.postCapture(e.LoadOut, "TL-1", 15)
+	e.postCapture(e.Receive, "TL-1", 17)
 
 	e.expectColumn(e.exportMovements(), "Arrival time", "2026-06-02 01:00:00")
 }
@@ -42,8 +42,8 @@ func TestMovementIncludesAnArrivalAfterTheRange(t *testing.T) {
 func TestReusableUnitHasOneRowPerDispatchInTheRange(t *testing.T) {
 	e := newExportTest(t)
 	for _, hours := range []float64{-24, 0, 4} {
-		e.post(e.LoadOut, "BIN-1", hours)
-		e.post(e.Receive, "BIN-1", hours+1)
+		e.postCapture(e.LoadOut, "BIN-1", hours)
+		e.postCapture(e.Receive, "BIN-1", hours+1)
 	}
 
 	e.expectColumn(e.exportMovements(), "Departure time", "2026-06-01 08:00:00", "2026-06-01 12:00:00")
@@ -51,25 +51,25 @@ func TestReusableUnitHasOneRowPerDispatchInTheRange(t *testing.T) {
 
 func TestLoadWithoutArrivalIsListed(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.LoadOut, "TL-1", 0)
 
 	e.expectColumn(e.exportMovements(), "Outcome", "Not arrived")
 }
 
 func TestRefusedLoadHasNoReceivedQuantity(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
-	e.post(e.Refuse, "TL-1", 1)
+	e.postCapture(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.Refuse, "TL-1", 1)
 
 	e.expectColumn(e.exportMovements(), "Received quantity", "")
 }
 
 func TestMovementIsListedOnlyAtItsEnds(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithDestination(e.Landfill))
-	e.post(e.LoadOut, "TL-2", 1, fixture.WithDestination(e.Yard))
-	e.post(e.LoadOut, "TL-3", 2)
-	e.post(e.Receive, "TL-3", 3)
+	e.postCapture(e.LoadOut, "TL-1", 0, fixture.WithDestination(e.Landfill))
+	e.postCapture(e.LoadOut, "TL-2", 1, fixture.WithDestination(e.Yard))
+	e.postCapture(e.LoadOut, "TL-3", 2)
+	e.postCapture(e.Receive, "TL-3", 3)
 	e.scope = e.CreateScope(model.RoleSupervisor, e.Landfill)
 
 	e.expectColumn(e.exportMovements(), "Unit ID", "TL-1", "TL-3")

@@ -49,15 +49,15 @@ func (e *exportTest) exportLabels(firstID string, labelCount int) (exporter.File
 
 func TestCustodyDocumentListsValuesSignersAndAnomalies(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithDistantFix())
-	e.post(e.Receive, "TL-1", 1, fixture.WithValue("signature", fixture.NewSignature("Hélène Côté")))
+	e.postCapture(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithDistantFix())
+	e.postCapture(e.Receive, "TL-1", 1, fixture.WithValue("signature", fixture.NewSignature("Hélène Côté")))
 
 	expectPDFText(t, e.exportCustody("TL-1"), "1. Load out", "L52 4107", "2.0 km from the site", "2. Receive", "Hélène Côté")
 }
 
 func TestCustodyDocumentShowsWhatACorrectionChanged(t *testing.T) {
 	e := newExportTest(t)
-	e.correct(e.post(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
+	e.correctCapture(e.postCapture(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
 
 	expectPDFText(t, e.exportCustody("TL-1"), "Gross weight changed from 20 to 21.5", "Misread ticket")
 }
@@ -69,7 +69,7 @@ func (e *exportTest) postPhoto(content []byte) {
 	if err := e.photos.Save(e.t.Context(), e.Operator.User, upload); err != nil {
 		e.t.Fatal(err)
 	}
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithPhotos(upload.ID))
+	e.postCapture(e.LoadOut, "TL-1", 0, fixture.WithPhotos(upload.ID))
 }
 
 func TestCustodyDocumentEmbedsPhotos(t *testing.T) {
@@ -97,8 +97,8 @@ func TestCustodyDocumentEmbedsA16BitPNG(t *testing.T) {
 
 func TestCustodyDocumentKeepsTheUnitOfABalanceWhenTheTypeChanges(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Deposit, "TL-1", 0, fixture.WithGross("12"))
-	e.post(e.Deposit, "TL-2", 1, fixture.WithGross("19"))
+	e.postCapture(e.Deposit, "TL-1", 0, fixture.WithGross("12"))
+	e.postCapture(e.Deposit, "TL-2", 1, fixture.WithGross("19"))
 	e.Stockpile.QuantityUnit = model.Kilograms
 	e.Publish()
 
@@ -107,7 +107,7 @@ func TestCustodyDocumentKeepsTheUnitOfABalanceWhenTheTypeChanges(t *testing.T) {
 
 func TestCustodyDocumentSaysWhenItLeavesOutAnomaliesOfOtherLocations(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.LoadOut, "TL-1", 0)
 	e.scope = e.CreateScope(model.RoleSupervisor, e.Pit)
 
 	expectPDFText(t, e.exportCustody("TL-1"), "This copy lists only those at the locations")
@@ -117,7 +117,7 @@ func TestCustodyFileNameHasNoPathSeparator(t *testing.T) {
 	e := newExportTest(t)
 	e.Bin.IDPattern = `B/\d+`
 	e.Publish()
-	e.post(e.Weigh, "B/7", 0)
+	e.postCapture(e.Weigh, "B/7", 0)
 
 	file, err := e.exporter.ExportCustody(t.Context(), e.scope, "B/7")
 
@@ -128,14 +128,14 @@ func TestCustodyFileNameHasNoPathSeparator(t *testing.T) {
 
 func TestCustodyDocumentMarksCharactersThatTheFontLacks(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Weigh, "TL-1", 0, fixture.WithValue("plate", "truck\u202F🚚"))
+	e.postCapture(e.Weigh, "TL-1", 0, fixture.WithValue("plate", "truck\u202F🚚"))
 
 	expectPDFText(t, e.exportCustody("TL-1"), "truck ?")
 }
 
 func TestCustodyDocumentFollowsChainAccess(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.LoadOut, "TL-1", 0)
 
 	_, err := e.exporter.ExportCustody(t.Context(), e.CreateScope(model.RoleSupervisor, e.Yard), "TL-1")
 
@@ -152,7 +152,7 @@ func TestLabelsCountUpAndKeepLeadingZeros(t *testing.T) {
 
 func TestLabelRangeIsRefusedWithItsCause(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Weigh, "TL-12", 0)
+	e.postCapture(e.Weigh, "TL-12", 0)
 	testCases := map[string]struct {
 		firstID      string
 		labelCount   int

@@ -13,8 +13,8 @@ import (
 
 func TestRegisterHasAColumnPerField(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithValue("isCovered", false))
-	e.post(e.Receive, "TL-1", 1, fixture.WithValue("signature", fixture.NewSignature("R. Bouchard")))
+	e.postCapture(e.LoadOut, "TL-1", 0, fixture.WithValue("plate", "L52 4107"), fixture.WithValue("isCovered", false))
+	e.postCapture(e.Receive, "TL-1", 1, fixture.WithValue("signature", fixture.NewSignature("R. Bouchard")))
 
 	content := e.exportTransactions(exporter.FormatCSV)
 
@@ -25,7 +25,7 @@ func TestRegisterHasAColumnPerField(t *testing.T) {
 
 func TestRegisterWritesNumbersWithoutSeparators(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Weigh, "BIN-1", 0, fixture.WithGross("12345.678"))
+	e.postCapture(e.Weigh, "BIN-1", 0, fixture.WithGross("12345.678"))
 
 	e.expectColumn(e.exportTransactions(exporter.FormatCSV), "Quantity", "12345.678")
 }
@@ -33,16 +33,16 @@ func TestRegisterWritesNumbersWithoutSeparators(t *testing.T) {
 func TestRegisterSelectsAndShowsLocalTimes(t *testing.T) {
 	e := newExportTest(t)
 	e.SetNow(fixture.AddHours(48))
-	e.post(e.Weigh, "TL-1", -8.5)
-	e.post(e.Weigh, "TL-2", 15.5)
-	e.post(e.Weigh, "TL-3", 16)
+	e.postCapture(e.Weigh, "TL-1", -8.5)
+	e.postCapture(e.Weigh, "TL-2", 15.5)
+	e.postCapture(e.Weigh, "TL-3", 16)
 
 	e.expectColumn(e.exportTransactions(exporter.FormatCSV), "Time", "2026-06-01 23:30:00")
 }
 
 func TestRegisterKeepsTheValuesOfARemovedField(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
+	e.postCapture(e.Weigh, "TL-1", 0, fixture.WithValue("plate", "L52 4107"))
 	e.Weigh.Fields = slices.DeleteFunc(e.Weigh.Fields, func(field model.Field) bool { return field.Key == "plate" })
 	e.Publish()
 
@@ -51,7 +51,7 @@ func TestRegisterKeepsTheValuesOfARemovedField(t *testing.T) {
 
 func TestRegisterShowsCorrectedValues(t *testing.T) {
 	e := newExportTest(t)
-	e.correct(e.post(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
+	e.correctCapture(e.postCapture(e.Weigh, "TL-1", 0), model.Values{"gross": json.Number("21.5")})
 
 	content := e.exportTransactions(exporter.FormatCSV)
 
@@ -61,7 +61,7 @@ func TestRegisterShowsCorrectedValues(t *testing.T) {
 
 func TestVoidedRowHasNoQuantity(t *testing.T) {
 	e := newExportTest(t)
-	e.correct(e.post(e.Weigh, "TL-1", 0), nil)
+	e.correctCapture(e.postCapture(e.Weigh, "TL-1", 0), nil)
 
 	content := e.exportTransactions(exporter.FormatCSV)
 
@@ -71,8 +71,8 @@ func TestVoidedRowHasNoQuantity(t *testing.T) {
 
 func TestRegisterHoldsOnlyTheSupervisorsLocations(t *testing.T) {
 	e := newExportTest(t)
-	e.post(e.LoadOut, "TL-1", 0)
-	e.post(e.Receive, "TL-1", 1)
+	e.postCapture(e.LoadOut, "TL-1", 0)
+	e.postCapture(e.Receive, "TL-1", 1)
 	e.scope = e.CreateScope(model.RoleSupervisor, e.Landfill)
 
 	e.expectColumn(e.exportTransactions(exporter.FormatCSV), "Location", "Landfill")

@@ -23,7 +23,7 @@ func (h *harness) attemptSignIn(username, password string) apitest.Response {
 func TestAcceptanceCheck1InactiveAccountGetsNoProject(t *testing.T) {
 	h := newHarness(t)
 	user := testdb.CreateUser(t, h.tenant.ID, model.RoleOperator, newMembership(h.publishSampleProject().ID))
-	h.deactivate(user)
+	h.deactivateUser(user)
 
 	response := h.attemptSignIn(h.getSignInName(user), testdb.Password)
 
@@ -37,7 +37,7 @@ func TestFailedSignInDoesNotRevealWhichPartIsWrong(t *testing.T) {
 	h := newHarness(t)
 	user := testdb.CreateUser(t, h.tenant.ID, model.RoleOperator)
 	inactiveUser := testdb.CreateUser(t, h.tenant.ID, model.RoleOperator)
-	h.deactivate(inactiveUser)
+	h.deactivateUser(inactiveUser)
 
 	for _, request := range []api.LoginRequest{
 		{Username: h.getSignInName(user), Password: "wrong password"},
@@ -96,7 +96,7 @@ func TestConfigReturnsTheLatestVersion(t *testing.T) {
 	project := h.publishSampleProject()
 	operator := h.signInAs(model.RoleOperator, newMembership(project.ID))
 	project.Pit.Name = "South pit"
-	h.publish(project.Configuration)
+	h.publishConfiguration(project.Configuration)
 
 	actual := apitest.Decode[model.Configuration](operator.Get("/config?project=" + project.ID.String()))
 
@@ -109,7 +109,7 @@ func TestConfigVersionReturnsAnEarlierDocument(t *testing.T) {
 	h := newHarness(t)
 	project := h.publishSampleProject()
 	project.Pit.Name = "South pit"
-	h.publish(project.Configuration)
+	h.publishConfiguration(project.Configuration)
 	operator := h.signInAs(model.RoleOperator, newMembership(project.ID))
 
 	actual := apitest.Decode[model.Configuration](operator.Get("/config-versions/1?project=" + project.ID.String()))
@@ -181,7 +181,7 @@ func TestDeactivatedUserIsRefusedAtTheNextRefresh(t *testing.T) {
 	h := newHarness(t)
 	operator := h.signInAs(model.RoleOperator)
 
-	h.deactivate(operator.user)
+	h.deactivateUser(operator.user)
 
 	operator.Get("/config").ExpectError(http.StatusForbidden, "inactive")
 }

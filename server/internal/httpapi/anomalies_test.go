@@ -33,7 +33,7 @@ func getAnomalyDetail(reader session, anomaly model.Anomaly) model.AnomalyDetail
 func (h *recordsHarness) openGeofenceAnomalies(count int) model.Anomaly {
 	h.t.Helper()
 	for number := 1; number <= count; number++ {
-		h.record(h.LoadOut, fmt.Sprintf("TL-%d", number), float64(number)/100, fixture.WithDistantFix())
+		h.postCapture(h.LoadOut, fmt.Sprintf("TL-%d", number), float64(number)/100, fixture.WithDistantFix())
 	}
 	return listItems[model.Anomaly](h.supervisor, "/anomalies")[0]
 }
@@ -42,7 +42,7 @@ func (h *recordsHarness) openGeofenceAnomalies(count int) model.Anomaly {
 func (h *recordsHarness) openOverdueAnomaly() model.Anomaly {
 	h.t.Helper()
 	h.advanceClock(14 * time.Hour)
-	h.record(h.LoadOut, "TL-99", 0, fixture.WithDestination(h.Landfill))
+	h.postCapture(h.LoadOut, "TL-99", 0, fixture.WithDestination(h.Landfill))
 	if err := h.Ingest.FlagOverdueUnits(h.t.Context()); err != nil {
 		h.t.Fatal(err)
 	}
@@ -51,7 +51,7 @@ func (h *recordsHarness) openOverdueAnomaly() model.Anomaly {
 
 func TestAcceptanceCheck6CaptureTwoKilometersAwayOpensAnAnomalyForTheSupervisor(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithDistantFix())
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithDistantFix())
 
 	anomalies := listItems[model.Anomaly](h.signInAt(model.RoleSupervisor, h.Pit), "/anomalies?status=open")
 
@@ -85,8 +85,8 @@ func TestAnomalyOfAnotherLocationIsHidden(t *testing.T) {
 func TestAnomalyAboutAMovementShowsAtBothEnds(t *testing.T) {
 	h := newRecordsHarness(t)
 	h.openOverdueAnomaly()
-	h.record(h.LoadOut, "TL-2", 1, fixture.WithDestination(h.Landfill))
-	h.record(h.Receive, "TL-2", 2, fixture.WithGross("15"))
+	h.postCapture(h.LoadOut, "TL-2", 1, fixture.WithDestination(h.Landfill))
+	h.postCapture(h.Receive, "TL-2", 2, fixture.WithGross("15"))
 
 	for _, location := range []*model.Location{h.Pit, h.Landfill} {
 		expectEqual(t, location.Name, listAnomalyUnitIDs(h.signInAt(model.RoleSupervisor, location), "status=open"), []string{"TL-2", "TL-99"})
@@ -96,9 +96,9 @@ func TestAnomalyAboutAMovementShowsAtBothEnds(t *testing.T) {
 func TestAnomalyFilters(t *testing.T) {
 	h := newRecordsHarness(t)
 	h.openGeofenceAnomalies(1)
-	h.record(h.Receive, "TL-2", 2)
-	h.record(h.Receive, "TL-3", 3)
-	h.record(h.LoadOut, "TL-3", 2.5)
+	h.postCapture(h.Receive, "TL-2", 2)
+	h.postCapture(h.Receive, "TL-3", 3)
+	h.postCapture(h.LoadOut, "TL-3", 2.5)
 
 	for query, expected := range map[string][]string{
 		"":                              {"TL-3", "TL-2", "TL-1"},
@@ -127,10 +127,10 @@ func TestAnomalyListContinuesAtItsCursor(t *testing.T) {
 func TestGroupedListHasOneItemPerKindDeviceAndDay(t *testing.T) {
 	h := newRecordsHarness(t)
 	h.openGeofenceAnomalies(3)
-	h.record(h.Receive, "TL-4", 1)
-	h.record(h.Weigh, "TL-5", -24, fixture.WithDistantFix())
+	h.postCapture(h.Receive, "TL-4", 1)
+	h.postCapture(h.Weigh, "TL-5", -24, fixture.WithDistantFix())
 	h.operator = h.signInAt(model.RoleOperator)
-	h.record(h.Weigh, "TL-6", 1, fixture.WithDistantFix())
+	h.postCapture(h.Weigh, "TL-6", 1, fixture.WithDistantFix())
 
 	countByUnit := map[string]int{}
 	for _, anomaly := range listItems[model.Anomaly](h.supervisor, "/anomalies?grouped=true") {
@@ -153,7 +153,7 @@ func TestGroupedListShowsTheLatestMemberThatMatchesTheFilter(t *testing.T) {
 
 func TestAnomalyWaitingForAnotherDeviceStaysOutOfTheCountFor72Hours(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.Receive, "TL-1", 1, fixture.WithPrevious(h.NewCapture(h.LoadOut, "TL-1", fixture.StartTime)))
+	h.postCapture(h.Receive, "TL-1", 1, fixture.WithPrevious(h.NewCapture(h.LoadOut, "TL-1", fixture.StartTime)))
 
 	h.advanceClock(71 * time.Hour)
 	expectEqual(t, "is waiting", listItems[model.Anomaly](h.supervisor, "/anomalies")[0].IsWaitingForSync, true)

@@ -55,10 +55,10 @@ func TestReviewRefusesTheStatusOpen(t *testing.T) {
 
 func TestHistoryKeepsEveryReviewAndTheClearance(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.Receive, "TL-1", 1)
+	h.postCapture(h.Receive, "TL-1", 1)
 	anomaly := listItems[model.Anomaly](h.supervisor, "/anomalies")[0]
 	reviewAnomaly(h.supervisor, anomaly, model.AnomalyAcknowledged, "Calling the pit").ExpectStatus(http.StatusOK)
-	h.record(h.LoadOut, "TL-1", 0)
+	h.postCapture(h.LoadOut, "TL-1", 0)
 
 	expectEqual(t, "history", listHistory(h.supervisor, anomaly), []string{"opened", "acknowledged by Ana Roy: Calling the pit", "cleared"})
 }
@@ -88,7 +88,7 @@ func TestSupervisorCannotReviewAnomaliesOfAnotherLocation(t *testing.T) {
 func TestOneCommentResolvesAGroupAndNothingElse(t *testing.T) {
 	h := newRecordsHarness(t)
 	anomaly := h.openGeofenceAnomalies(3)
-	h.record(h.Receive, "TL-4", 1)
+	h.postCapture(h.Receive, "TL-4", 1)
 
 	result := apitest.Decode[api.AnomalyGroupResult](reviewGroup(h.supervisor, anomaly, model.AnomalyResolved))
 

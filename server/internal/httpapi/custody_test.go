@@ -19,7 +19,7 @@ func newAmendment(gross float64) map[string]any {
 
 func TestCorrectionReturnsTheNewValuesWithTheOriginalAndItsAuthor(t *testing.T) {
 	h := newRecordsHarness(t)
-	loadOut := h.record(h.LoadOut, "TL-1", 0, fixture.WithGross("12.6"))
+	loadOut := h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithGross("12.6"))
 
 	corrected := apitest.Decode[model.TransactionDetail](postCorrection(h.supervisor, loadOut, newAmendment(21.6)))
 
@@ -30,7 +30,7 @@ func TestCorrectionReturnsTheNewValuesWithTheOriginalAndItsAuthor(t *testing.T) 
 
 func TestRepeatedCorrectionIsAppendedOnce(t *testing.T) {
 	h := newRecordsHarness(t)
-	loadOut, amendment := h.record(h.LoadOut, "TL-1", 0), newAmendment(21.6)
+	loadOut, amendment := h.postCapture(h.LoadOut, "TL-1", 0), newAmendment(21.6)
 	postCorrection(h.supervisor, loadOut, amendment).ExpectStatus(http.StatusOK)
 
 	corrected := apitest.Decode[model.TransactionDetail](postCorrection(h.supervisor, loadOut, amendment))
@@ -40,7 +40,7 @@ func TestRepeatedCorrectionIsAppendedOnce(t *testing.T) {
 
 func TestAnotherOperatorCannotCorrect(t *testing.T) {
 	h := newRecordsHarness(t)
-	loadOut := h.record(h.LoadOut, "TL-1", 0)
+	loadOut := h.postCapture(h.LoadOut, "TL-1", 0)
 
 	postCorrection(h.signInAt(model.RoleOperator), loadOut, newAmendment(1)).ExpectError(http.StatusForbidden, "correctionForbidden")
 }
@@ -48,14 +48,14 @@ func TestAnotherOperatorCannotCorrect(t *testing.T) {
 func TestAuthorWhoLostTheLocationGetsTheResultOfTheirCorrection(t *testing.T) {
 	h := newRecordsHarness(t)
 	h.operator = h.signInAt(model.RoleOperator, h.Yard)
-	loadOut := h.record(h.LoadOut, "TL-1", 0)
+	loadOut := h.postCapture(h.LoadOut, "TL-1", 0)
 
 	postCorrection(h.operator, loadOut, newAmendment(21.6)).ExpectStatus(http.StatusOK)
 }
 
 func TestVoidedTransactionStaysInTheChain(t *testing.T) {
 	h := newRecordsHarness(t)
-	loadOut := h.record(h.LoadOut, "TL-1", 0)
+	loadOut := h.postCapture(h.LoadOut, "TL-1", 0)
 	postCorrection(h.operator, loadOut, map[string]any{"id": model.NewID(), "kind": "void", "reason": "Wrong truck"}).ExpectStatus(http.StatusOK)
 
 	chain := apitest.Decode[model.Chain](h.operator.Get("/units/TL-1/chain"))
@@ -65,11 +65,11 @@ func TestVoidedTransactionStaysInTheChain(t *testing.T) {
 
 func TestOriginsOfADrawnLoadAreThoseOfItsStockpile(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithGross("30"))
-	h.record(h.Deposit, "TL-1", 1, fixture.WithGross("30"))
-	h.record(h.LoadOut, "TL-2", 0, fixture.WithGross("10"), fixture.WithLocation(h.SecondPit))
-	h.record(h.Deposit, "TL-2", 1, fixture.WithGross("10"))
-	h.record(h.Withdraw, "TL-3", 2)
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithGross("30"))
+	h.postCapture(h.Deposit, "TL-1", 1, fixture.WithGross("30"))
+	h.postCapture(h.LoadOut, "TL-2", 0, fixture.WithGross("10"), fixture.WithLocation(h.SecondPit))
+	h.postCapture(h.Deposit, "TL-2", 1, fixture.WithGross("10"))
+	h.postCapture(h.Withdraw, "TL-3", 2)
 
 	percentByLocation := map[model.ID]string{}
 	for _, origin := range apitest.Decode[model.Provenance](h.operator.Get("/units/TL-3/origins")).Origins {

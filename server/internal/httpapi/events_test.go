@@ -35,7 +35,7 @@ func (u uploadTest) collectEvents(socket apitest.Socket, project *fixture.Projec
 	barrier := events.Event{Type: model.ChangeConfiguration, ProjectID: project.ID}
 	var received []events.Event
 	for range 2 {
-		u.publish(project.Configuration)
+		u.publishConfiguration(project.Configuration)
 		received = append(received, socket.WaitForEvent(barrier)...)
 	}
 	return received
@@ -86,8 +86,8 @@ func TestChangesOfAnotherProjectSendNoEvent(t *testing.T) {
 	socket := u.signInAs(model.RoleAdmin, newMembership(ownProject.ID)).OpenSocket()
 
 	u.postGeofenceBreach()
-	u.publish(u.project.Configuration)
-	u.deactivate(u.operator.user)
+	u.publishConfiguration(u.project.Configuration)
+	u.deactivateUser(u.operator.user)
 
 	if received := u.collectEvents(socket, ownProject); len(received) > 0 {
 		t.Errorf("events = %v, expected none", received)
@@ -120,7 +120,7 @@ func TestSocketClosesWhenTheUserIsDeactivated(t *testing.T) {
 	u := newEventTest(t)
 	socket := u.operator.OpenSocket()
 
-	u.deactivate(u.operator.user)
+	u.deactivateUser(u.operator.user)
 
 	socket.WaitForClose(websocket.ClosePolicyViolation)
 }

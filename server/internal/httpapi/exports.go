@@ -12,7 +12,7 @@ import (
 
 func (s *server) ExportTransactions(w http.ResponseWriter, r *http.Request, params api.ExportTransactionsParams) {
 	s.serveFile(w, r, params.Project, func(scope model.Scope) (exporter.File, error) {
-		dates, err := model.ParseDateRange(getValue(params.From), getValue(params.To))
+		dates, err := model.ParseDateRange(params.From, params.To)
 		if err != nil {
 			return exporter.File{}, err
 		}
@@ -22,7 +22,7 @@ func (s *server) ExportTransactions(w http.ResponseWriter, r *http.Request, para
 
 func (s *server) ExportMovements(w http.ResponseWriter, r *http.Request, params api.ExportMovementsParams) {
 	s.serveFile(w, r, params.Project, func(scope model.Scope) (exporter.File, error) {
-		dates, err := model.ParseDateRange(getValue(params.From), getValue(params.To))
+		dates, err := model.ParseDateRange(params.From, params.To)
 		if err != nil {
 			return exporter.File{}, err
 		}

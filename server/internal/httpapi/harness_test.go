@@ -67,8 +67,8 @@ func (h *harness) advanceClock(duration time.Duration) {
 	h.clockOffset.Add(int64(duration))
 }
 
-// publish creates the project of configuration in the harness's tenant, or its next version.
-func (h *harness) publish(configuration *model.Configuration) {
+// publishConfiguration creates the project of configuration in the harness's tenant, or its next version.
+func (h *harness) publishConfiguration(configuration *model.Configuration) {
 	h.t.Helper()
 	if _, err := h.Projects.Publish(h.t.Context(), h.tenant.ID, configuration, nil); err != nil {
 		h.t.Fatal(err)
@@ -78,11 +78,11 @@ func (h *harness) publish(configuration *model.Configuration) {
 func (h *harness) publishSampleProject() *fixture.Project {
 	h.t.Helper()
 	project := fixture.NewProject()
-	h.publish(project.Configuration)
+	h.publishConfiguration(project.Configuration)
 	return project
 }
 
-func (h *harness) deactivate(user model.User) {
+func (h *harness) deactivateUser(user model.User) {
 	h.t.Helper()
 	if err := users.NewService(h.Store, h.Now).SetActive(h.t.Context(), h.tenant.ID, nil, user.ID, false); err != nil {
 		h.t.Fatal(err)

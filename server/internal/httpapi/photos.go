@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"errors"
+	"fmt"
 	"io"
 	"net/http"
 	"strings"
@@ -18,6 +19,8 @@ const (
 	// maxPreallocatedBytes fits a usual photo in one allocation, and bounds what a
 	// request reserves by declaring a length that it does not send.
 	maxPreallocatedBytes = 1 << 20
+	// maxPartCount bounds the buffers of a body that consists of empty parts.
+	maxPartCount = 16
 )
 
 func (s *server) UploadPhoto(w http.ResponseWriter, r *http.Request) {
@@ -70,7 +73,7 @@ func readParts(r *http.Request) (map[string][]byte, error) {
 		return nil, err
 	}
 	parts := map[string][]byte{}
-	for {
+	for range maxPartCount + 1 {
 		part, err := reader.NextPart()
 		if errors.Is(err, io.EOF) {
 			return parts, nil
@@ -87,4 +90,5 @@ func readParts(r *http.Request) (map[string][]byte, error) {
 		}
 		parts[part.FormName()] = content.Bytes()
 	}
+	return nil, fmt.Errorf("more than %d parts", maxPartCount)
 }

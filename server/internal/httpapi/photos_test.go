@@ -5,6 +5,7 @@ import (
 	"maps"
 	"net/http"
 	"net/http/httptest"
+	"strconv"
 	"testing"
 
 	"lodeline/api"
@@ -36,6 +37,15 @@ func TestPhotoChecksumIsOptional(t *testing.T) {
 	delete(upload, "sha256")
 
 	newHarness(t).signInAs(model.RoleOperator).Post("/photos", upload).ExpectStatus(http.StatusOK)
+}
+
+func TestPhotoUploadWithHundredsOfPartsIsRefused(t *testing.T) {
+	upload := newSamplePhoto()
+	for index := range 200 {
+		upload[strconv.Itoa(index)] = nil
+	}
+
+	newHarness(t).signInAs(model.RoleOperator).Post("/photos", upload).ExpectStatus(http.StatusBadRequest)
 }
 
 func TestPhotoOfNoTransactionIsHiddenFromOtherUsers(t *testing.T) {

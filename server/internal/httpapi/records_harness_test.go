@@ -27,7 +27,7 @@ func newRecordsHarness(t *testing.T, edits ...func(*fixture.Project)) *recordsHa
 	for _, edit := range edits {
 		edit(h.Project)
 	}
-	h.publish(h.Configuration)
+	h.publishConfiguration(h.Configuration)
 	h.operator, h.supervisor = h.signInAt(model.RoleOperator), h.signInAt(model.RoleSupervisor)
 	return h
 }
@@ -42,8 +42,8 @@ func (h *recordsHarness) signInAt(role model.Role, locations ...*model.Location)
 	return h.signInAs(role, newMembership(h.ID, locationIDs...))
 }
 
-// record posts a capture of the operator, made hours after fixture.StartTime.
-func (h *recordsHarness) record(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
+// postCapture posts a capture of the operator, made hours after fixture.StartTime.
+func (h *recordsHarness) postCapture(txType *model.TxType, unitID string, hours float64, options ...fixture.Option) model.Capture {
 	h.t.Helper()
 	capture := h.NewCapture(txType, unitID, fixture.AddHours(hours), options...)
 	h.operator.Post("/transactions", capture).ExpectStatus(http.StatusOK)

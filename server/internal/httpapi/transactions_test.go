@@ -97,7 +97,7 @@ func TestDeactivatedUserStillSendsAnEarlierCaptureWithItsPhoto(t *testing.T) {
 	u := newUploadTest(t)
 	photoID := model.NewID()
 	capture := u.newLoadOut("TL-1", fixture.WithPhotos(photoID))
-	u.deactivate(u.operator.user)
+	u.deactivateUser(u.operator.user)
 
 	u.uploader.Post("/photos", apitest.NewPhotoUpload(photoID, apitest.GenerateJPEG(8, 8))).ExpectStatus(http.StatusOK)
 	expectAnomalyKinds(t, u.uploader.Post("/transactions", capture), model.KindReceivedAfterDeactivation)

@@ -12,7 +12,7 @@ import (
 
 func TestAcceptanceCheck12UnitOfAnotherTenantIsNotFound(t *testing.T) {
 	tenantB := newRecordsHarness(t)
-	tenantB.record(tenantB.LoadOut, "TL-1", 0)
+	tenantB.postCapture(tenantB.LoadOut, "TL-1", 0)
 	// Project IDs are unique only within a tenant, so tenant A can even have the same one.
 	tenantA := newRecordsHarness(t, func(project *fixture.Project) { project.ID, project.Configuration.Project.ID = tenantB.ID, tenantB.ID })
 
@@ -25,7 +25,7 @@ func TestAcceptanceCheck12UnitOfAnotherTenantIsNotFound(t *testing.T) {
 
 func TestAdministratorFindsNoUnitOfAProjectTheyAreNotAMemberOf(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0)
+	h.postCapture(h.LoadOut, "TL-1", 0)
 	outsider := h.signInAs(model.RoleAdmin)
 
 	expectEqual(t, "search results", listItems[model.Unit](outsider, "/units?query=TL"), []model.Unit{})
@@ -35,14 +35,14 @@ func TestAdministratorFindsNoUnitOfAProjectTheyAreNotAMemberOf(t *testing.T) {
 
 func TestSearchNormalizesTheQuery(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-12", 0)
+	h.postCapture(h.LoadOut, "TL-12", 0)
 
 	expectEqual(t, "result count", len(listItems[model.Unit](h.operator, "/units?query=%5DC1tl-1%20")), 1)
 }
 
 func TestSearchForTextThatIsNoIDFindsNothing(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0)
+	h.postCapture(h.LoadOut, "TL-1", 0)
 
 	for _, query := range []string{"%00", "%FF", "'", strings.Repeat("%FF", 200)} {
 		expectEqual(t, "results for "+query, listItems[model.Unit](h.operator, "/units?query="+query), []model.Unit{})
@@ -51,14 +51,14 @@ func TestSearchForTextThatIsNoIDFindsNothing(t *testing.T) {
 
 func TestUnitIDMayContainASlash(t *testing.T) {
 	h := newRecordsHarness(t, func(project *fixture.Project) { project.Bin.IDPattern = `BIN/\d+` })
-	h.record(h.LoadOut, "BIN/7", 0)
+	h.postCapture(h.LoadOut, "BIN/7", 0)
 
 	expectEqual(t, "unit ID", apitest.Decode[model.Chain](h.operator.Get("/units/BIN%2F7/chain")).Unit.ID, "BIN/7")
 }
 
 func TestUnitStatusIsVisibleAcrossItsProject(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill))
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill))
 
 	unit := apitest.Decode[model.Unit](h.signInAt(model.RoleOperator, h.Yard).Get("/units/TL-1"))
 
@@ -67,7 +67,7 @@ func TestUnitStatusIsVisibleAcrossItsProject(t *testing.T) {
 
 func TestUnitsInTransitNameBothEnds(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill))
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill))
 
 	unit := listItems[model.Unit](h.supervisor, "/units-in-transit")[0]
 
@@ -76,8 +76,8 @@ func TestUnitsInTransitNameBothEnds(t *testing.T) {
 
 func TestChainPutsAPredecessorFirstWhateverItsTime(t *testing.T) {
 	h := newRecordsHarness(t)
-	loadOut := h.record(h.LoadOut, "TL-1", 2)
-	receive := h.record(h.Receive, "TL-1", 1, fixture.WithPrevious(loadOut))
+	loadOut := h.postCapture(h.LoadOut, "TL-1", 2)
+	receive := h.postCapture(h.Receive, "TL-1", 1, fixture.WithPrevious(loadOut))
 
 	transactions := apitest.Decode[model.Chain](h.operator.Get("/units/TL-1/chain")).Transactions
 
@@ -88,8 +88,8 @@ func TestChainAndPhotosAreVisibleWhereTheUnitWasOrIsDispatchedTo(t *testing.T) {
 	h := newRecordsHarness(t)
 	photoID := model.NewID()
 	h.operator.Post("/photos", apitest.NewPhotoUpload(photoID, apitest.GenerateJPEG(8, 8))).ExpectStatus(http.StatusOK)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill), fixture.WithPhotos(photoID))
-	h.record(h.Weigh, "TL-1", 1, fixture.WithLocation(h.Yard))
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithDestination(h.Landfill), fixture.WithPhotos(photoID))
+	h.postCapture(h.Weigh, "TL-1", 1, fixture.WithLocation(h.Yard))
 
 	for location, expectedStatus := range map[*model.Location]int{
 		h.Pit: http.StatusOK, h.Yard: http.StatusOK, h.Landfill: http.StatusOK, h.SecondPit: http.StatusNotFound,
@@ -103,7 +103,7 @@ func TestChainAndPhotosAreVisibleWhereTheUnitWasOrIsDispatchedTo(t *testing.T) {
 
 func TestStockpileChainIsVisibleWhereItWasFilled(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.Deposit, "TL-1", 0)
+	h.postCapture(h.Deposit, "TL-1", 0)
 
 	chain := apitest.Decode[model.Chain](h.signInAt(model.RoleOperator, h.Yard).Get("/units/SP-1/chain"))
 
@@ -112,8 +112,8 @@ func TestStockpileChainIsVisibleWhereItWasFilled(t *testing.T) {
 
 func TestChainHasOnlyTheAnomaliesOfTheReadersLocations(t *testing.T) {
 	h := newRecordsHarness(t)
-	h.record(h.LoadOut, "TL-1", 0, fixture.WithDistantFix())
-	receive := h.record(h.Receive, "TL-1", 1, fixture.WithDistantFix())
+	h.postCapture(h.LoadOut, "TL-1", 0, fixture.WithDistantFix())
+	receive := h.postCapture(h.Receive, "TL-1", 1, fixture.WithDistantFix())
 
 	anomalies := apitest.Decode[model.Chain](h.signInAt(model.RoleSupervisor, h.Landfill).Get("/units/TL-1/chain")).Anomalies
 

@@ -39,7 +39,7 @@ func TestAReopenedAnomalyKeepsTheReviewersStatusAndComment(t *testing.T) {
 	assertNoError(t, err)
 
 	h.Post(trip[0])
-	h.void(trip[0])
+	h.voidTransaction(trip[0])
 
 	anomaly := getOnly(t, h.listUnclearedAnomalies())
 	assertEqual(t, []any{model.AnomalyAcknowledged, new("Called the pit")}, []any{anomaly.Status, anomaly.Comment})

@@ -62,7 +62,7 @@ func (h harness) assertRollupsEqualRecount() {
 			rollup: `SELECT local_date AS instant, HEX(CONCAT(location_id, status)) AS label, unit_count AS row_count
 				FROM unit_rollups WHERE tenant_id = ?`,
 			raw: `SELECT last_tx_at AS instant, HEX(CONCAT(last_location_id, status)) AS label, 1 AS row_count
-				FROM units WHERE tenant_id = ? AND last_tx_at IS NOT NULL`,
+				FROM units WHERE tenant_id = ? AND last_tx_at IS NOT NULL AND (balance IS NULL OR status <> 'new')`,
 		},
 		{
 			rollup: `SELECT local_date AS instant, anomaly_count AS row_count,

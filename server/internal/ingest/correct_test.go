@@ -40,7 +40,7 @@ func TestAmendingDerivesAnomaliesAndTotalsAgain(t *testing.T) {
 	h.Post(h.NewCapture(h.Receive, "TL-1", fixture.AddHours(1)))
 	h.assertKinds(model.KindMaxQuantityDifference, model.KindMaxValue)
 
-	assertNoError(t, h.amend(loadOut, "20"))
+	assertNoError(t, h.amendGross(loadOut, "20"))
 
 	h.assertKinds()
 	h.assertConsistent()
@@ -50,7 +50,7 @@ func TestTheOriginalValuesSurviveSeveralAmendments(t *testing.T) {
 	h := newHarness(t)
 	loadOut := h.postLoadOut()
 
-	assertNoError(t, errors.Join(h.amend(loadOut, "21"), h.amend(loadOut, "22")))
+	assertNoError(t, errors.Join(h.amendGross(loadOut, "21"), h.amendGross(loadOut, "22")))
 
 	stored := getOnly(t, h.listTransactions())
 	assertEqual(t, []any{json.Number("20"), json.Number("22")}, []any{stored.OriginalValues["gross"], stored.Values["gross"]})
@@ -59,7 +59,7 @@ func TestTheOriginalValuesSurviveSeveralAmendments(t *testing.T) {
 func TestARetryOfACorrectedTransactionDoesNotUndoTheCorrection(t *testing.T) {
 	h := newHarness(t)
 	loadOut := h.postLoadOut()
-	assertNoError(t, h.amend(loadOut, "21"))
+	assertNoError(t, h.amendGross(loadOut, "21"))
 
 	h.Post(loadOut)
 
@@ -69,7 +69,7 @@ func TestARetryOfACorrectedTransactionDoesNotUndoTheCorrection(t *testing.T) {
 func TestVoidingTheOnlyTransactionMakesItsUnitNewAgain(t *testing.T) {
 	h := newHarness(t)
 
-	h.void(h.postLoadOut(fixture.WithDistantFix()))
+	h.voidTransaction(h.postLoadOut(fixture.WithDistantFix()))
 
 	assertEqual(t, model.Unit{ID: "TL-1", ProjectID: h.ID, UnitTypeID: h.Truckload.ID, Status: model.StatusNew}, h.getUnit("TL-1"))
 	h.assertConsistent()
@@ -80,7 +80,7 @@ func TestVoidingAMergeOverdrawsTheStockpile(t *testing.T) {
 	deposit := h.NewCapture(h.Deposit, "TL-1", fixture.StartTime)
 	h.Post(deposit, h.NewCapture(h.Withdraw, "TL-2", fixture.AddHours(1)))
 
-	h.void(deposit)
+	h.voidTransaction(deposit)
 
 	h.assertKinds(model.KindStockpileOverdrawn)
 }
@@ -88,9 +88,9 @@ func TestVoidingAMergeOverdrawsTheStockpile(t *testing.T) {
 func TestAVoidedTransactionCannotBeAmended(t *testing.T) {
 	h := newHarness(t)
 	loadOut := h.postLoadOut()
-	h.void(loadOut)
+	h.voidTransaction(loadOut)
 
-	assertCode(t, ingest.CodeTransactionVoided, h.amend(loadOut, "21"))
+	assertCode(t, ingest.CodeTransactionVoided, h.amendGross(loadOut, "21"))
 }
 
 func TestRepeatingACorrectionAppendsItOnce(t *testing.T) {
@@ -119,7 +119,7 @@ func TestConcurrentAmendmentsKeepTheTotalsExact(t *testing.T) {
 
 	for number := range 8 {
 		clients.Go(func() {
-			if err := h.amend(loadOut, strconv.Itoa(47+number)); err != nil {
+			if err := h.amendGross(loadOut, strconv.Itoa(47+number)); err != nil {
 				t.Error(err)
 			}
 		})
@@ -134,7 +134,7 @@ func TestAnAmendmentKeepsASignatureThatItOmits(t *testing.T) {
 	h := newHarness(t)
 	signature := fixture.NewSignature("Luc Roy")
 
-	assertNoError(t, h.amend(h.postLoadOut(fixture.WithValue("signature", signature)), "21"))
+	assertNoError(t, h.amendGross(h.postLoadOut(fixture.WithValue("signature", signature)), "21"))
 
 	assertEqual(t, any(signature), getOnly(t, h.listTransactions()).Values["signature"])
 }
@@ -167,9 +167,9 @@ func TestTheAuthorCanCorrectUntilLocalMidnight(t *testing.T) {
 	loadOut := h.postLoadOut()
 
 	h.SetNow(fixture.AddHours(15.99))
-	assertNoError(t, h.amend(loadOut, "21"))
+	assertNoError(t, h.amendGross(loadOut, "21"))
 	h.SetNow(fixture.AddHours(16))
-	assertCode(t, ingest.CodeCorrectionForbidden, h.amend(loadOut, "22"))
+	assertCode(t, ingest.CodeCorrectionForbidden, h.amendGross(loadOut, "22"))
 }
 
 func TestOtherMembersCannotCorrect(t *testing.T) {
@@ -203,5 +203,5 @@ func disableCorrections(p *fixture.Project) {
 func TestAProjectWithoutCorrectionsRefusesThem(t *testing.T) {
 	h := newHarness(t, disableCorrections)
 
-	assertCode(t, ingest.CodeCorrectionsDisabled, h.amend(h.postLoadOut(), "21"))
+	assertCode(t, ingest.CodeCorrectionsDisabled, h.amendGross(h.postLoadOut(), "21"))
 }

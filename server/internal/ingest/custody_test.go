@@ -54,7 +54,7 @@ func TestLoadsFromTwoPitsThroughAStockpileAreTracedInAnyArrivalOrder(t *testing.
 			for _, index := range rand.New(rand.NewPCG(seed, 0)).Perm(len(captures)) {
 				h.Post(captures[index])
 				if captures[index].ID == mistypedMerge.ID {
-					assertNoError(t, h.amend(mistypedMerge, "31"))
+					assertNoError(t, h.amendGross(mistypedMerge, "31"))
 				}
 			}
 

@@ -81,12 +81,12 @@ func (h harness) assertKinds(expected ...model.Kind) {
 	assertEqual(h.t, expected, kinds)
 }
 
-// amend replaces the gross weight, as the capture's author.
-func (h harness) amend(capture model.Capture, gross string) error {
+// amendGross replaces the gross weight, as the capture's author.
+func (h harness) amendGross(capture model.Capture, gross string) error {
 	return h.correctAsAuthor(buildAmendment(capture, model.Values{"gross": json.Number(gross)}))
 }
 
-func (h harness) void(capture model.Capture) {
+func (h harness) voidTransaction(capture model.Capture) {
 	h.t.Helper()
 	_, err := h.Ingest.Correct(h.t.Context(), h.CreateScope(model.RoleSupervisor), model.Correction{
 		ID: model.NewID(), TransactionID: capture.ID, Kind: model.CorrectionVoid, Reason: "Wrong truck",

@@ -33,12 +33,12 @@ func NewOutbox(st *store.Store, sender *Sender, now func() time.Time) *Outbox {
 func (o *Outbox) DeliverDueMail(ctx context.Context) error {
 	messages, err := o.store.ListDueMail(ctx, o.now(), deliveryBatchSize)
 	for _, message := range messages {
-		err = errors.Join(err, o.deliver(ctx, message))
+		err = errors.Join(err, o.deliverMessage(ctx, message))
 	}
 	return err
 }
 
-func (o *Outbox) deliver(ctx context.Context, message model.QueuedMail) error {
+func (o *Outbox) deliverMessage(ctx context.Context, message model.QueuedMail) error {
 	err := o.sender.Send(ctx, message.Mail)
 	if err == nil {
 		return o.store.DeleteMail(ctx, message)

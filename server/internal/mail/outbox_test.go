@@ -90,7 +90,7 @@ func emptyOutbox(t *testing.T) {
 	testdb.Connect(t).MustExec(`DELETE FROM mail_outbox`)
 }
 
-func (o *outboxTest) enqueue(recipient, subject string) {
+func (o *outboxTest) enqueueMail(recipient, subject string) {
 	o.Helper()
 	message := model.Mail{TenantID: model.NewID(), Recipient: recipient, Subject: subject, Body: "Hello"}
 	if err := testdb.Open(o.T).EnqueueMail(o.Context(), message, o.now); err != nil {
@@ -115,7 +115,7 @@ func (o *outboxTest) expectMessages(expectedCount int) []*netmail.Message {
 
 func TestQueuedMailIsDeliveredOnce(t *testing.T) {
 	o := newOutboxTest(t)
-	o.enqueue("ana@example.com", "Digest")
+	o.enqueueMail("ana@example.com", "Digest")
 
 	if err := errors.Join(o.deliverAfter(0), o.deliverAfter(time.Hour)); err != nil {
 		t.Fatal(err)
@@ -130,7 +130,7 @@ func TestQueuedMailIsDeliveredOnce(t *testing.T) {
 func TestSubjectStaysText(t *testing.T) {
 	o := newOutboxTest(t)
 	const subject = "Dépôt\r\nBcc: ben@example.com"
-	o.enqueue("ana@example.com", subject)
+	o.enqueueMail("ana@example.com", subject)
 
 	if err := o.deliverAfter(0); err != nil {
 		t.Fatal(err)
@@ -144,7 +144,7 @@ func TestSubjectStaysText(t *testing.T) {
 
 func TestFailedMailIsRetriedAfterADelay(t *testing.T) {
 	o := newOutboxTest(t)
-	o.enqueue("ana@example.com", "Digest")
+	o.enqueueMail("ana@example.com", "Digest")
 	o.inbox.setUnavailable(true)
 	if err := o.deliverAfter(0); err == nil {
 		t.Fatal("expected the first attempt to fail")
@@ -159,8 +159,8 @@ func TestFailedMailIsRetriedAfterADelay(t *testing.T) {
 
 func TestRefusedRecipientDoesNotHoldBackOtherMail(t *testing.T) {
 	o := newOutboxTest(t)
-	o.enqueue(refusedRecipient, "Digest")
-	o.enqueue("ana@example.com", "Digest")
+	o.enqueueMail(refusedRecipient, "Digest")
+	o.enqueueMail("ana@example.com", "Digest")
 
 	_ = o.deliverAfter(0)
 
@@ -169,7 +169,7 @@ func TestRefusedRecipientDoesNotHoldBackOtherMail(t *testing.T) {
 
 func TestUndeliverableMailIsDroppedAfter13Attempts(t *testing.T) {
 	o := newOutboxTest(t)
-	o.enqueue(refusedRecipient, "Digest")
+	o.enqueueMail(refusedRecipient, "Digest")
 
 	failureCount := 0
 	for range 20 {

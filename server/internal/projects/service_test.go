@@ -44,7 +44,7 @@ func (p project) publishFile() int {
 	return version
 }
 
-func (p project) rename(name string) {
+func (p project) renameProject(name string) {
 	p.t.Helper()
 	err := p.EditDraft(p.t.Context(), p.scope, p.id, func(draft projects.Draft) error {
 		draft.Configuration.Project.Name = name
@@ -124,7 +124,7 @@ func TestIDOfAnotherProjectIsRefused(t *testing.T) {
 func TestDraftEditIsNotPublished(t *testing.T) {
 	p := publishProject(t)
 
-	p.rename("Renamed")
+	p.renameProject("Renamed")
 
 	if draft := p.getDraft(); draft.Published.Project.Name == "Renamed" || draft.Configuration.Project.Name != "Renamed" {
 		t.Errorf("published %q and draft %q, expected only the draft to be renamed", draft.Published.Project.Name, draft.Configuration.Project.Name)
@@ -133,9 +133,9 @@ func TestDraftEditIsNotPublished(t *testing.T) {
 
 func TestUndoingTheOnlyEditDeletesTheDraft(t *testing.T) {
 	p := publishProject(t)
-	p.rename("Renamed")
+	p.renameProject("Renamed")
 
-	p.rename(p.configuration.Project.Name)
+	p.renameProject(p.configuration.Project.Name)
 
 	if draft := p.getDraft(); !draft.Revision.IsZero() {
 		t.Errorf("draft = %+v, expected none", draft.DraftSummary)
@@ -167,9 +167,9 @@ func TestConcurrentEditsAreAllKept(t *testing.T) {
 
 func TestDraftThatChangedAfterItsReviewIsNotPublished(t *testing.T) {
 	p := publishProject(t)
-	p.rename("Reviewed")
+	p.renameProject("Reviewed")
 	stamp := p.getDraft().GetStamp()
-	p.rename("Not reviewed")
+	p.renameProject("Not reviewed")
 
 	if _, err := p.PublishDraft(t.Context(), p.scope, p.id, stamp); !errors.Is(err, projects.ErrConcurrentEdit) {
 		t.Errorf("error = %v, expected ErrConcurrentEdit", err)
@@ -178,7 +178,7 @@ func TestDraftThatChangedAfterItsReviewIsNotPublished(t *testing.T) {
 
 func TestDraftIsNotPublishedOverAVersionThatItsReviewDidNotShow(t *testing.T) {
 	p := publishProject(t)
-	p.rename("Reviewed")
+	p.renameProject("Reviewed")
 	stamp := p.getDraft().GetStamp()
 	p.publishFile()
 

@@ -76,7 +76,9 @@ func (d *rollupDeltas) addTransaction(transaction *model.Transaction, sign int) 
 }
 
 func (d *rollupDeltas) addUnit(unit *model.Unit, sign int) {
-	if unit.LastTxAt == nil {
+	// Merges and splits give a stockpile no status, so it would count as a new load for good.
+	isStockpileWithoutStatus := unit.Balance != nil && unit.Status == model.StatusNew
+	if unit.LastTxAt == nil || isStockpileWithoutStatus {
 		return
 	}
 	key := d.buildKey(unit.ProjectID, *unit.LastTxAt, *unit.LastLocationID)

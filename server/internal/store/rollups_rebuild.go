@@ -27,7 +27,7 @@ func rebuildRollups(ctx context.Context, tx *sqlx.Tx, tenantID, projectID model.
 		return wrapError("recount transactions", err)
 	}
 	err = countRows(ctx, tx, deltas.addUnit,
-		`SELECT project_id, last_tx_at, last_location_id, status FROM units`+ofProject, tenantID, projectID)
+		`SELECT project_id, last_tx_at, last_location_id, status, balance FROM units`+ofProject, tenantID, projectID)
 	if err != nil {
 		return wrapError("recount units", err)
 	}

@@ -3,7 +3,6 @@ package store
 import (
 	"context"
 	"database/sql"
-	"database/sql/driver"
 	"errors"
 	"fmt"
 
@@ -82,20 +81,4 @@ func selectIn(ctx context.Context, queryer sqlx.QueryerContext, destination any,
 		return err
 	}
 	return sqlx.SelectContext(ctx, queryer, destination, query, args...)
-}
-
-// jsonColumn binds and scans Data as JSON text. NULL scans as the zero value.
-type jsonColumn[T any] struct {
-	Data T
-}
-
-// Value implements driver.Valuer.
-func (c jsonColumn[T]) Value() (driver.Value, error) {
-	return model.EncodeJSONColumn(c.Data)
-}
-
-// Scan implements sql.Scanner.
-func (c *jsonColumn[T]) Scan(source any) error {
-	*c = jsonColumn[T]{}
-	return model.DecodeJSONColumn(source, &c.Data)
 }

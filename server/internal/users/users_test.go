@@ -40,20 +40,20 @@ func newUserTest(t *testing.T) userTest {
 	return u
 }
 
-func (u userTest) create(profile users.Profile, password string) (model.User, error) {
+func (u userTest) createUser(profile users.Profile, password string) (model.User, error) {
 	return u.service.Create(u.Context(), u.tenantID, &u.administratorScope, profile, password)
 }
 
-func (u userTest) update(user model.User, role model.Role, memberships ...model.Membership) error {
+func (u userTest) updateUser(user model.User, role model.Role, memberships ...model.Membership) error {
 	_, err := u.service.Update(u.Context(), u.tenantID, &u.administratorScope, user.ID, users.Profile{Role: role, Memberships: memberships})
 	return err
 }
 
-func (u userTest) deactivate(user model.User) error {
+func (u userTest) deactivateUser(user model.User) error {
 	return u.service.SetActive(u.Context(), u.tenantID, &u.administratorScope, user.ID, false)
 }
 
-func (u userTest) reload(user model.User) model.User {
+func (u userTest) reloadUser(user model.User) model.User {
 	u.Helper()
 	user, err := testdb.Open(u.T).GetUser(u.Context(), u.tenantID, user.ID)
 	expectError(u.T, err, nil)
@@ -90,7 +90,7 @@ func TestCreateRefusesInvalidInput(t *testing.T) {
 		"password past 72 bytes":   {users.Profile{Username: "ana", Role: operator}, strings.Repeat("é", 37), "invalidPassword"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			_, err := u.create(test.profile, test.password)
+			_, err := u.createUser(test.profile, test.password)
 
 			expectCode(t, err, test.code)
 		})
@@ -99,7 +99,7 @@ func TestCreateRefusesInvalidInput(t *testing.T) {
 
 func TestUserWithoutAPasswordCannotSignIn(t *testing.T) {
 	u := newUserTest(t)
-	_, err := u.create(users.Profile{Username: "ana", Role: model.RoleOperator}, "")
+	_, err := u.createUser(users.Profile{Username: "ana", Role: model.RoleOperator}, "")
 	expectError(t, err, nil)
 	tenant, err := testdb.Open(t).GetTenant(t.Context(), u.tenantID)
 	expectError(t, err, nil)
@@ -112,10 +112,10 @@ func TestUserWithoutAPasswordCannotSignIn(t *testing.T) {
 func TestAdministratorCannotGrantAForeignProject(t *testing.T) {
 	u := newUserTest(t)
 
-	_, err := u.create(users.Profile{Username: "ana", Role: model.RoleAdmin, Memberships: []model.Membership{u.foreign}}, "")
+	_, err := u.createUser(users.Profile{Username: "ana", Role: model.RoleAdmin, Memberships: []model.Membership{u.foreign}}, "")
 
 	expectError(t, err, model.ErrNotFound)
-	expectError(t, u.update(u.administrator, model.RoleAdmin, u.own, u.foreign), model.ErrNotFound)
+	expectError(t, u.updateUser(u.administrator, model.RoleAdmin, u.own, u.foreign), model.ErrNotFound)
 }
 
 func TestUserWithAForeignProjectIsNotManaged(t *testing.T) {
@@ -125,8 +125,8 @@ func TestUserWithAForeignProjectIsNotManaged(t *testing.T) {
 	_, err := u.service.GetManaged(t.Context(), u.administratorScope, user.ID)
 
 	expectError(t, err, model.ErrNotFound)
-	expectError(t, u.update(user, model.RoleOperator, u.own), model.ErrNotFound)
-	expectError(t, u.deactivate(user), model.ErrNotFound)
+	expectError(t, u.updateUser(user, model.RoleOperator, u.own), model.ErrNotFound)
+	expectError(t, u.deactivateUser(user), model.ErrNotFound)
 	expectError(t, u.service.RevokeDevice(t.Context(), u.administratorScope, testdb.CreatePrincipal(t, user).Device.ID), model.ErrNotFound)
 }
 
@@ -147,9 +147,9 @@ func TestRemovingTheLastLocationGrantsNone(t *testing.T) {
 	locationID := model.NewID()
 	user := testdb.CreateUser(t, u.tenantID, model.RoleOperator, model.Membership{ProjectID: u.own.ProjectID, LocationIDs: []model.ID{locationID}})
 
-	expectError(t, u.update(user, model.RoleOperator, model.Membership{ProjectID: u.own.ProjectID}), nil)
+	expectError(t, u.updateUser(user, model.RoleOperator, model.Membership{ProjectID: u.own.ProjectID}), nil)
 
-	if u.reload(user).Scope().HasLocation(u.own.ProjectID, locationID) {
+	if u.reloadUser(user).Scope().HasLocation(u.own.ProjectID, locationID) {
 		t.Error("the user still has the location")
 	}
 }
@@ -158,9 +158,9 @@ func TestLastAdministratorOfAProjectCannotBeRemoved(t *testing.T) {
 	u := newUserTest(t)
 	testdb.CreateUser(t, u.tenantID, model.RoleAdmin, u.foreign)
 
-	expectCode(t, u.deactivate(u.administrator), "lastAdministrator")
-	expectCode(t, u.update(u.administrator, model.RoleSupervisor, u.own), "lastAdministrator")
-	expectCode(t, u.update(u.administrator, model.RoleAdmin), "lastAdministrator")
+	expectCode(t, u.deactivateUser(u.administrator), "lastAdministrator")
+	expectCode(t, u.updateUser(u.administrator, model.RoleSupervisor, u.own), "lastAdministrator")
+	expectCode(t, u.updateUser(u.administrator, model.RoleAdmin), "lastAdministrator")
 }
 
 func TestConcurrentDeactivationsLeaveOneAdministrator(t *testing.T) {
@@ -168,11 +168,11 @@ func TestConcurrentDeactivationsLeaveOneAdministrator(t *testing.T) {
 	colleague := testdb.CreateUser(t, u.tenantID, model.RoleAdmin, u.own)
 
 	var group sync.WaitGroup
-	group.Go(func() { _ = u.deactivate(u.administrator) })
-	group.Go(func() { _ = u.deactivate(colleague) })
+	group.Go(func() { _ = u.deactivateUser(u.administrator) })
+	group.Go(func() { _ = u.deactivateUser(colleague) })
 	group.Wait()
 
-	if u.reload(u.administrator).IsActive() == u.reload(colleague).IsActive() {
+	if u.reloadUser(u.administrator).IsActive() == u.reloadUser(colleague).IsActive() {
 		t.Error("expected exactly one active administrator")
 	}
 }
@@ -180,13 +180,13 @@ func TestConcurrentDeactivationsLeaveOneAdministrator(t *testing.T) {
 func TestRepeatedDeactivationKeepsTheFirstTime(t *testing.T) {
 	u := newUserTest(t)
 	user := testdb.CreateUser(t, u.tenantID, model.RoleOperator, u.own)
-	expectError(t, u.deactivate(user), nil)
-	expected := *u.reload(user).DeactivatedAt
+	expectError(t, u.deactivateUser(user), nil)
+	expected := *u.reloadUser(user).DeactivatedAt
 	u.service = users.NewService(testdb.Open(t), func() time.Time { return expected.Add(time.Hour) })
 
-	expectError(t, u.deactivate(user), nil)
+	expectError(t, u.deactivateUser(user), nil)
 
-	if actual := *u.reload(user).DeactivatedAt; !actual.Equal(expected) {
+	if actual := *u.reloadUser(user).DeactivatedAt; !actual.Equal(expected) {
 		t.Errorf("deactivatedAt = %v, expected %v", actual, expected)
 	}
 }
@@ -195,7 +195,7 @@ func TestAnAdministratorCannotBeLimitedToSomeLocations(t *testing.T) {
 	u := newUserTest(t)
 	limited := model.Membership{ProjectID: u.own.ProjectID, LocationIDs: []model.ID{model.NewID()}}
 
-	_, err := u.create(users.Profile{Username: "ana", Role: model.RoleAdmin, Memberships: []model.Membership{limited}}, "")
+	_, err := u.createUser(users.Profile{Username: "ana", Role: model.RoleAdmin, Memberships: []model.Membership{limited}}, "")
 
 	expectCode(t, err, "limitedAdministrator")
 }
