@@ -208,40 +208,32 @@ describe('without the server', () => {
   });
 });
 
-test('each kind of anomaly states its measured fact', async () => {
-  const quantities = { dispatchedQuantity: 22.1, receivedQuantity: 19.01, quantityUnit: 't' };
-  const cases = [
-    ['requiredPrior', { priorStatus: 'new' }, 'Receive with no earlier record'],
-    ['forbiddenPrior', { priorStatus: 'in_transit' }, 'Receive while “In transit”'],
-    ['maxValue', { fieldKey: 'net', value: 41.5, limitValue: 40 }, 'Net weight 41.5, above 40'],
-    ['minValue', { fieldKey: 'net', value: 0, limitValue: 1 }, 'Net weight 0, below 1'],
-    ['duplicateWithinMinutes', { minutes: 4 }, 'Receive repeated after 4 min'],
-    ['maxGapHours', { hours: 26.2, hasArrived: false }, 'Not arrived after 26 h'],
-    ['maxGapHours', { hours: 30, hasArrived: true }, 'Arrived after 30 h'],
-    [
-      'destinationMatch',
-      { expectedLocationId: locations.landfill.id },
-      'Expected at East landfill',
-    ],
-    ['maxQuantityDifference', { ...quantities, percent: 14 }, '14% less on arrival'],
-    ['clockSkew', { skewSeconds: -2520 }, 'Phone clock 42 min fast'],
-    ['clockSkew', { skewSeconds: 0 }, 'Phone clock is wrong'],
-    ['gpsInaccurate', { accuracyM: 340 }, 'GPS accurate only to 340 m'],
-    ['gpsMissing', {}, 'No GPS position'],
-    [
-      'stockpileOverdrawn',
-      { stockpileUnitId: 'SP-01', excessQuantity: 3, quantityUnit: 't' },
-      '3.00 t more than SP-01 held',
-    ],
-    ['kindOfANewerServer', {}, 'Anomaly'],
-  ];
-  const { server } = await openAnomalies((fake) =>
-    seedAnomaly(fake, 'TL-10001', {}, { txType: txTypes.receive }),
+const QUANTITIES = { dispatchedQuantity: 22.1, receivedQuantity: 19.01, quantityUnit: 't' };
+
+test.each([
+  ['requiredPrior', { priorStatus: 'new' }, 'Receive with no earlier record'],
+  ['forbiddenPrior', { priorStatus: 'in_transit' }, 'Receive while “In transit”'],
+  ['maxValue', { fieldKey: 'net', value: 41.5, limitValue: 40 }, 'Net weight 41.5, above 40'],
+  ['minValue', { fieldKey: 'net', value: 0, limitValue: 1 }, 'Net weight 0, below 1'],
+  ['duplicateWithinMinutes', { minutes: 4 }, 'Receive repeated after 4 min'],
+  ['maxGapHours', { hours: 26.2, hasArrived: false }, 'Not arrived after 26 h'],
+  ['maxGapHours', { hours: 30, hasArrived: true }, 'Arrived after 30 h'],
+  ['destinationMatch', { expectedLocationId: locations.landfill.id }, 'Expected at East landfill'],
+  ['maxQuantityDifference', { ...QUANTITIES, percent: 14 }, '14% less on arrival'],
+  ['clockSkew', { skewSeconds: -2520 }, 'Phone clock 42 min fast'],
+  ['clockSkew', { skewSeconds: 0 }, 'Phone clock is wrong'],
+  ['gpsInaccurate', { accuracyM: 340 }, 'GPS accurate only to 340 m'],
+  ['gpsMissing', {}, 'No GPS position'],
+  [
+    'stockpileOverdrawn',
+    { stockpileUnitId: 'SP-01', excessQuantity: 3, quantityUnit: 't' },
+    '3.00 t more than SP-01 held',
+  ],
+  ['kindOfANewerServer', {}, 'Anomaly'],
+])('a %s anomaly that measured %j reads “%s”', async (kind, measurement, expectedText) => {
+  await openAnomalies((server) =>
+    seedAnomaly(server, 'TL-10001', { kind, measurement }, { txType: txTypes.receive }),
   );
 
-  for (const [kind, measurement, expectedText] of cases) {
-    Object.assign(server.anomalies[0], { kind, measurement });
-    await emitEvent(server, 'anomalies');
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  }
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
