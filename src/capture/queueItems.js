@@ -63,6 +63,7 @@ export const buildEditForm = async (account, { id, locale }) => {
   const configuration = findCurrentConfiguration(account, transaction.projectId);
   const txType = findById(configuration?.txTypes ?? [], txTypeId);
   if (!txType) throw new AppError('typeRemoved');
+  if (!findById(configuration.locations, locationId)) throw new AppError('notEditable');
 
   const files = await Promise.all(photos.map((photo) => account.photos.readFile(photo.id)));
   const capturedAt = Date.parse(transaction.capturedAt);

@@ -105,8 +105,11 @@ const stageSave = async (account, batch, request) => {
     .filter(({ isSavable }) => isSavable)
     .map((entry) => createItem(entry, { sharedMembers, overrideReason, original }));
   const blockedRows = entries.filter(({ isSavable }) => !isSavable).map(({ row }) => row);
+  // The remaining rows take the time and position of their own save.
   const remainingForm =
-    blockedRows.length > 0 ? { ...form, id: createId(), rows: blockedRows } : null;
+    blockedRows.length > 0
+      ? { ...form, id: createId(), rows: blockedRows, capturedAt: null, fix: null }
+      : null;
 
   if (original) account.queue.replaceItem(batch, original.id, items[0]);
   else account.queue.addItems(batch, items);

@@ -1,3 +1,4 @@
+import { AppError } from '../domain';
 import { openCachedRow } from './cachedRow';
 import { createCipher, generateKey } from './cipher';
 import { openConfigurationRepository } from './configurationRepository';
@@ -96,11 +97,17 @@ export const openAccount = async (
       await awaitStorage(keychain.setSecret(tokensService, JSON.stringify(newTokens)));
       tokens = newTokens;
     },
-    /** Deletes the tokens first, so that an interrupted wipe leaves the user signed out. */
-    wipe: async () => {
-      await awaitStorage(keychain.deleteSecret(tokensService));
-      tokens = {};
-      store.close();
+    /**
+     * Deletes the tokens first, so that an interrupted wipe leaves the user signed out.
+     * @param {number} discardCount
+     * @throws {AppError} `unsentItems` if the queue holds more than `discardCount` unsent items.
+     */
+    wipe: async (discardCount) => {
+      await store.close(async () => {
+        if (queue.getCounts().unsent > discardCount) throw new AppError('unsentItems');
+        await awaitStorage(keychain.deleteSecret(tokensService));
+        tokens = {};
+      });
       await store.removeAll('');
       await awaitStorage(files.deletePath(directory));
       await awaitStorage(keychain.deleteSecret(keyService));

@@ -11,18 +11,16 @@ export const deleteUnusedPhotos = async ({ photos, forms }, photoIds) => {
 };
 
 /**
- * Stages the removal of queue items, of their photo references and of the forms that edit them.
+ * Stages the removal of queue items and of their photo references.
  * @param {import('./account').Account} account
  * @param {import('./encryptedStore').WriteBatch} batch
  * @param {string[]} ids
  * @returns {Promise<string[]>} The photo IDs to pass to `deleteUnusedPhotos` after the commit.
  */
-export const removeQueueItems = async ({ queue, photos, forms }, batch, ids) => {
+export const removeQueueItems = async ({ queue, photos }, batch, ids) => {
   const items = await queue.readItems(ids);
   const removedIds = items.flatMap((item) => item?.transaction.photoIds ?? []);
   queue.removeItems(batch, ids);
   await photos.changeReferences(batch, { removedIds });
-  const keptForms = forms.get().filter(({ replacesId }) => !ids.includes(replacesId));
-  if (keptForms.length < forms.get().length) forms.set(batch, keptForms);
   return [...new Set(removedIds)];
 };

@@ -77,13 +77,13 @@ export const openDevice = async (services) => {
     /**
      * Deletes an account's data and secrets.
      * @param {import('./account').Account} account
-     * @param {{ unlessActive?: boolean }} [options]
+     * @param {{ unlessActive?: boolean, discardCount?: number }} [options] See `Account.wipe`.
      */
-    removeAccount: (account, { unlessActive = false } = {}) =>
+    removeAccount: (account, { unlessActive = false, discardCount = 0 } = {}) =>
       runExclusively(async () => {
         const isActive = account.id === record.activeAccountId;
         if (isActive && unlessActive) return;
-        await account.wipe();
+        await account.wipe(discardCount);
         openAccounts.delete(account.id);
         await writeRecord({
           accounts: listOtherDescriptors(account.id),

@@ -132,9 +132,14 @@ export const createEncryptedStore = ({ storage, keyPrefix, cipher }) => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    /** Rejects every later write. */
-    close: () => {
-      isClosed = true;
-    },
+    /**
+     * Runs `beforeClose` while no write runs and, unless it throws, rejects every later write.
+     * @param {() => Promise<void>} beforeClose
+     */
+    close: (beforeClose) =>
+      runExclusively(async () => {
+        await beforeClose();
+        isClosed = true;
+      }),
   };
 };

@@ -23,13 +23,16 @@ import { findById } from './configuration';
  * @property {string} unitId As typed.
  * @property {string | null} unitTypeId The user's choice among several matching types.
  * @property {Record<string, unknown>} inputs By field key; numbers are text, as typed.
+ * @property {Record<string, string>} [inputKinds] The field kind of each input that `switchTxType`
+ *   kept from another type.
  * @property {Photo[]} photos
  * @property {number | null} capturedAt Epoch milliseconds; null means the time of saving.
  * @property {import('../context/services').GpsFix | null} fix
  * @property {string | null} destinationLocationId
  * @property {string} stockpileUnitId As typed.
  * @property {{ unitId: string, unitTypeId?: string | null, quantityInput?: string }[]} rows
- * @property {string | null} replacesId The failed queue item that this form edits.
+ * @property {string | null} replacesId The failed queue item that this form edits. Such a form is
+ *   never stored.
  */
 
 /**

@@ -29,7 +29,7 @@ export const launchApp =
     runLifecycleStep(async () => {
       if (app.runtime) return;
       const isFirstLaunch = !app.device;
-      dispatch(updateApp({ launchStatus: 'loading' }));
+      if (isFirstLaunch) dispatch(updateApp({ launchStatus: 'loading' }));
       try {
         const device = app.device ?? (await openLocalData(services));
         Object.assign(app, { device });

@@ -53,7 +53,7 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
     engine.requestSync();
   };
 
-  const catchUp = () => {
+  const refetchAndSync = () => {
     refetchScreens();
     requestSync();
   };
@@ -92,7 +92,7 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
         if (isNowOnline === isOnline()) return;
         dispatch(updateApp({ isOnline: isNowOnline }));
         restartLiveUpdates();
-        if (isNowOnline) catchUp();
+        if (isNowOnline) refetchAndSync();
       }),
     );
 
@@ -104,7 +104,7 @@ export const startRuntime = ({ services, device, dispatch, getState }) => {
         isForeground = isNowForeground;
         restartLiveUpdates();
       }
-      if (isForeground) catchUp();
+      if (isForeground) refetchAndSync();
     }),
   );
 

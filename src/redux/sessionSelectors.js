@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { getConfigurationKey } from '../db/configurationRepository';
-import { DAY_MS, findById } from '../domain';
+import { DAY_MS, findById, isAssignedTo } from '../domain';
 
 const EXPIRY_WARNING_DAYS = 3;
 
@@ -47,7 +47,7 @@ export const selectSessionDaysLeft = (state) => {
  * @param {object} state
  * @param {string | null} projectId
  */
-export const selectProjectConfiguration = (state, projectId) => {
+const selectProjectConfiguration = (state, projectId) => {
   const project = findById(selectSession(state)?.projects ?? [], projectId);
   return selectDocuments(state)[getConfigurationKey(projectId, project?.configVersion)] ?? null;
 };
@@ -75,16 +75,11 @@ export const selectProjects = createSelector(
 /** Selects the active locations of a project to which the user is assigned. */
 export const selectAvailableLocations = createSelector(
   [selectProjectConfiguration, selectUser],
-  (configuration, user) => {
-    const membership = user?.memberships.find(
-      ({ projectId }) => projectId === configuration?.project.id,
-    );
-    if (!membership) return [];
-    return configuration.locations.filter(
+  (configuration, user) =>
+    configuration?.locations.filter(
       ({ id, active }) =>
-        active && (membership.hasAllLocations || membership.locationIds.includes(id)),
-    );
-  },
+        active && isAssignedTo(user, { projectId: configuration.project.id, locationId: id }),
+    ) ?? [],
   STABLE_LIST_OPTIONS,
 );
 

@@ -19,16 +19,12 @@ export const signIn =
  * @param {{ discardCount?: number }} [confirmation]
  */
 export const signOut =
-  ({ discardCount = 0 } = {}) =>
+  ({ discardCount } = {}) =>
   async (dispatch, getState, { services, app, getAccount }) => {
     const account = getAccount();
     const { token } = account.getTokens();
-    // The write waits for a save that is in progress, so that the count includes it.
-    await account.store.write(() => {
-      if (account.queue.getCounts().unsent > discardCount) throw new AppError('unsentItems');
-    });
     try {
-      await app.device.removeAccount(account);
+      await app.device.removeAccount(account, { discardCount });
     } finally {
       app.runtime.watchActiveAccount();
     }

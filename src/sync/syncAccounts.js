@@ -1,3 +1,4 @@
+import { hasFormContent } from '../domain';
 import { downloadStatuses } from './downloadStatuses';
 import { findDeliveredTicketIds, removeObsoleteTickets, removeOldSentItems } from './retention';
 import { createAccountApi, refreshSession } from './session';
@@ -111,7 +112,8 @@ export const syncActiveAccount = async (run, account) => {
 export const syncOtherAccounts = async (run) => {
   let hasPendingItems = false;
   for (const account of await run.device.openOtherAccounts()) {
-    const isEmpty = () => account.queue.listRows().length === 0 && account.forms.get().length === 0;
+    const isEmpty = () =>
+      account.queue.listRows().length === 0 && !account.forms.get().some(hasFormContent);
     await runSteps(run, [
       ...createUploadSteps(run, account, { onStart: ignoreEvent, onResults: ignoreEvent }),
       () => isEmpty() && run.device.removeAccount(account, { unlessActive: true }),

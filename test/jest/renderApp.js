@@ -10,7 +10,8 @@ import { launchSignedInPhone } from './data/testPhone';
 // The default of one second is too short for a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
 
-const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
+/** Returns the Redux store of the rendered app. */
+export const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
 
 /**
  * Renders the app and waits for its launch. Pass the `device` and `server` of an earlier render to

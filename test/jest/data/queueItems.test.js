@@ -55,6 +55,15 @@ describe('a failed item', () => {
     expect((await editItem(phone, transaction)).photos).toEqual([]);
   });
 
+  test('cannot be edited after its location was removed', async () => {
+    const { phone, transaction } = await launchWithFailedItem();
+    const locations = configuration.locations.filter(({ id }) => id !== transaction.locationId);
+    phone.server.publishConfiguration({ ...configuration, locations });
+    await phone.sync();
+
+    await expect(editItem(phone, transaction)).rejects.toMatchObject({ code: 'notEditable' });
+  });
+
   test('is deleted with its photo', async () => {
     const { phone, transaction } = await launchWithFailedItem();
 

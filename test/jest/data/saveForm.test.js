@@ -162,6 +162,19 @@ describe('a batch', () => {
     expect(phone.select(selectForms)).toMatchObject([{ rows: [{ unitId: 'BAD' }] }]);
   });
 
+  test('stores its blocked rows without the time and position of the saved ones', async () => {
+    const phone = await launchSignedInPhone();
+
+    await phone.save({
+      ...phone.createBatchForm(0),
+      rows: [{ unitId: 'TL-10001' }, { unitId: 'BAD' }],
+      capturedAt: Date.now(),
+      fix: { lat: 45, lng: -73, accuracyM: 6, isMocked: false },
+    });
+
+    expect(phone.select(selectForms)).toMatchObject([{ capturedAt: null, fix: null }]);
+  });
+
   test('of 201 units is refused', async () => {
     const phone = await launchSignedInPhone();
 

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { DAY_MS } from '../../../src/domain';
 import {
   lookUpUnit,
@@ -15,7 +17,14 @@ import {
   signOut,
   storeForm,
 } from '../../../src/redux';
-import { configuration, createServerError, locations, PASSWORD, users } from '../../fakes/api';
+import {
+  configuration,
+  createServerError,
+  locations,
+  PASSWORD,
+  txTypes,
+  users,
+} from '../../fakes/api';
 import { launchPhone, launchSignedInPhone, stopPhones } from './testPhone';
 
 afterEach(stopPhones);
@@ -195,6 +204,20 @@ describe('sign-out', () => {
     expect(phone.getCounts().pending).toBe(2);
   });
 
+  test('rejects a save that starts after the unsent items were counted', async () => {
+    const phone = await launchSignedInPhone();
+    const form = phone.createBatchForm(1);
+    let saveOutcome;
+    jest.spyOn(phone.device.services.keychain, 'deleteSecret').mockImplementationOnce(async () => {
+      saveOutcome = phone.save(form).catch((error) => error);
+      await setImmediate();
+    });
+
+    await phone.dispatch(signOut());
+
+    expect(await saveOutcome).toMatchObject({ code: 'signedOut' });
+  });
+
   test('wipes the rows, photos and secrets of the user', async () => {
     const phone = await launchWithPendingItems(2);
     await phone.takePhoto();
@@ -234,6 +257,26 @@ test("the next user sees none of an expired user's items, which arrive under the
 
   const authorIds = [...phone.server.transactions.values()].map(({ userId }) => userId);
   expect(authorIds).toEqual([users.operator.id, users.operator.id]);
+});
+
+describe("a sync removes an earlier user's account", () => {
+  const countSecretsAfterSync = async (formMembers) => {
+    const firstPhone = await launchSignedInPhone();
+    await firstPhone.dispatch(storeForm(firstPhone.createForm(txTypes.weigh, formMembers)));
+    const phone = await restartAfterDays(firstPhone, 15);
+    await phone.signIn(users.otherTenant);
+    await phone.sync();
+    return phone.device.keychainStorage.rows.size;
+  };
+  const SECRETS_PER_ACCOUNT = 2;
+
+  test('if it holds only a blank form', async () => {
+    expect(await countSecretsAfterSync({})).toBe(SECRETS_PER_ACCOUNT);
+  });
+
+  test('unless it holds a started form', async () => {
+    expect(await countSecretsAfterSync({ unitId: 'TL-10001' })).toBe(2 * SECRETS_PER_ACCOUNT);
+  });
 });
 
 describe('the dashboard', () => {
