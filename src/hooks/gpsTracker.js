@@ -22,6 +22,7 @@ export const createGpsTracker = ({ location, clock }) => {
   let stopWatch;
   let stateTimer;
   let restartTimer;
+  let previousTimestamp;
 
   const getAgeMs = (fix) => Math.max(0, clock.now() - fix.timestamp);
 
@@ -36,13 +37,22 @@ export const createGpsTracker = ({ location, clock }) => {
     listeners.forEach((listener) => listener());
   };
 
-  // Both platforms start a watch with their cached fix, which may be from another site.
+  // A watch starts with the system's cached fix, which may be from another site. Android dates a fix
+  // by satellite time, so with a wrong device clock only a recent predecessor shows it is current.
   const handleFix = (fix) => {
-    if (getAgeMs(fix) <= MAX_FIX_AGE_MS) setState({ status: 'ready', fix });
+    const now = clock.now();
+    const intervalMs = fix.timestamp - previousTimestamp;
+    previousTimestamp = fix.timestamp;
+    if (Math.abs(now - fix.timestamp) <= MAX_FIX_AGE_MS) {
+      setState({ status: 'ready', fix });
+    } else if (intervalMs > 0 && intervalMs <= MAX_FIX_AGE_MS) {
+      setState({ status: 'ready', fix: { ...fix, timestamp: now } });
+    }
   };
 
   // A watch that failed because location was switched off does not resume by itself.
   const startWatch = () => {
+    previousTimestamp = -Infinity;
     stopWatch = location.watchPosition(handleFix, () => {
       clearTimeout(restartTimer);
       restartTimer = setTimeout(() => {
@@ -76,16 +86,22 @@ export const createGpsTracker = ({ location, clock }) => {
     return () => listeners.delete(listener);
   };
 
-  /** Resolves with a fresh fix, or with null once the search has timed out. */
-  const waitForFix = async () => {
+  /**
+   * Resolves with a fresh fix, or with null once the search has timed out or `signal` aborts.
+   * @param {AbortSignal} signal
+   */
+  const waitForFix = async (signal) => {
     holdWatch();
     if (state.fix && !getFreshFix()) setState(SEARCHING);
-    if (state === SEARCHING) {
+    if (state === SEARCHING && !signal.aborted) {
       await new Promise((resolve) => {
-        const unsubscribe = subscribe(() => {
-          unsubscribe();
+        const endWait = () => {
+          listeners.delete(endWait);
+          signal.removeEventListener('abort', endWait);
           resolve();
-        });
+        };
+        listeners.add(endWait);
+        signal.addEventListener('abort', endWait);
       });
     }
     releaseWatch();

@@ -22,7 +22,7 @@ const createFormFocus = () => {
 
   return {
     scrollRef: getRef('container', 'scroll'),
-    getContentRef: () => getRef('container', 'content'),
+    contentRef: getRef('container', 'content'),
     getAnchorRef: (name) => getRef('anchor', name),
     getInputRef: (name) => getRef('input', name),
     focusInput: (name) => nodesByKind.input.get(name)?.focus(),
@@ -38,7 +38,7 @@ const createFormFocus = () => {
 
 /**
  * Returns the refs and commands that focus a form's inputs and scroll to its parts by name.
- * `scrollRef` goes on the ScrollView and `getContentRef()` on its only child.
+ * `scrollRef` goes on the ScrollView and `contentRef` on its only child.
  * @returns {ReturnType<typeof createFormFocus>}
  */
 export const useFormFocus = () => useState(createFormFocus)[0];

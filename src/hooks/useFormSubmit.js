@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../context/services';
 import { useGpsWatch } from './useGpsFix';
@@ -16,6 +16,15 @@ export const useFormSubmit = (form, txType) => {
   const [failure, setFailure] = useState(null);
   // State would let a second tap through before the next render.
   const isRunning = useRef(false);
+  const unmountSignal = useRef(null);
+
+  // A submission that outlived its screen could replace a reopened form, or reach the next user's
+  // account. So leaving the screen ends the wait for a fix, and the submission completes at once.
+  useEffect(() => {
+    const controller = new AbortController();
+    unmountSignal.current = controller.signal;
+    return () => controller.abort();
+  }, []);
 
   const getCurrentFix = () =>
     gpsWatch.permission.isRefused ? null : gpsWatch.tracker.getFreshFix();
@@ -31,7 +40,7 @@ export const useFormSubmit = (form, txType) => {
     if (stampedForm.fix || !txType.requiresGps || !canWait) return stampedForm;
     Keyboard.dismiss();
     setStatus('locating');
-    const fix = await gpsWatch.tracker.waitForFix();
+    const fix = await gpsWatch.tracker.waitForFix(unmountSignal.current);
     setStatus('saving');
     return { ...stampedForm, fix };
   };

@@ -8,11 +8,12 @@ const SERVER_LOOKUP_DELAY_MS = 300;
 
 /**
  * Looks a unit up on the phone at once, then on the server, and again after each sync.
+ * @param {string} projectId
  * @param {string | null} unitId A valid, normalized ID.
  * @returns {{ knownUnit: object | null, isSettled: boolean, refreshUnit: () => Promise<object> }}
  *   `isSettled` is false until the server has answered or timed out.
  */
-export const useKnownUnit = (unitId) => {
+export const useKnownUnit = (projectId, unitId) => {
   const dispatch = useDispatch();
   const lastSyncAt = useSelector((state) => selectSync(state).lastSyncAt);
   const [lookup, setLookup] = useState(null);
@@ -23,7 +24,9 @@ export const useKnownUnit = (unitId) => {
     let isCurrent = true;
     const runLookup = async (isLocalOnly) => {
       // Save looks the unit up again and reports a storage error.
-      const knownUnit = await dispatch(lookUpUnit({ unitId, isLocalOnly })).catch(() => null);
+      const knownUnit = await dispatch(lookUpUnit({ projectId, unitId, isLocalOnly })).catch(
+        () => null,
+      );
       if (!isCurrent || !knownUnit) return;
       setLookup((previous) => ({ knownUnit, isSettled: !isLocalOnly || !!previous?.isSettled }));
     };
@@ -33,10 +36,10 @@ export const useKnownUnit = (unitId) => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [dispatch, unitId, lastSyncAt]);
+  }, [dispatch, projectId, unitId, lastSyncAt]);
 
   const refreshUnit = async () => {
-    const knownUnit = await dispatch(lookUpUnit({ unitId }));
+    const knownUnit = await dispatch(lookUpUnit({ projectId, unitId }));
     setLookup({ knownUnit, isSettled: true });
     return knownUnit;
   };

@@ -12,10 +12,7 @@ const STORE_DELAY_MS = 250;
  * @param {{ mode: 'single' | 'batch', locationId: string }} criteria
  */
 export const findOpenForm = (forms, { mode, locationId }) =>
-  forms.findLast(
-    (form) =>
-      form.mode === mode && form.locationId === locationId && !form.isOnHold && !form.replacesId,
-  );
+  forms.findLast((form) => form.mode === mode && form.locationId === locationId && !form.isOnHold);
 
 /**
  * Holds the open form of a location: restores it, stores it shortly after each change, and keeps

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { FIX_TIMEOUT_MS } from '../../../src/hooks/gpsTracker';
-import { locations } from '../../fakes/api';
+import { chooseLocation } from '../../../src/redux';
+import { configuration, locations } from '../../fakes/api';
 import { pressButton, typeText } from '../renderApp';
 import {
   fillLoadOut,
@@ -42,6 +43,19 @@ describe('GPS', () => {
     const [{ transaction, warnings }] = await readQueueItems(store);
     expect(transaction).not.toHaveProperty('lat');
     expect(warnings).toMatchObject([{ kind: 'gpsMissing' }]);
+  });
+
+  test('a change of location while Save waits saves the record at once', async () => {
+    const { store } = await openAt(null);
+    await fillLoadOut('TL-10001');
+    await pressButton('Save load out');
+    await screen.findByText('Waiting for GPS…');
+
+    const choice = { projectId: configuration.project.id, locationId: locations.landfill.id };
+    await act(() => store.dispatch(chooseLocation(choice)));
+    await act(() => jest.advanceTimersByTimeAsync(FIX_TIMEOUT_MS / 100));
+
+    expect(await readTransactions(store)).toMatchObject([{ locationId: locations.pit.id }]);
   });
 
   test('a fix that arrives while Save waits is recorded', async () => {

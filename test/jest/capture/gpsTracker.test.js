@@ -1,3 +1,4 @@
+import { HOUR_MS, MINUTE_MS } from '../../../src/domain';
 import { createGpsTracker, FIX_TIMEOUT_MS, MAX_FIX_AGE_MS } from '../../../src/hooks/gpsTracker';
 
 const createTracker = () => {
@@ -44,7 +45,46 @@ test('after the timeout, waitForFix answers null at once', async () => {
   tracker.holdWatch();
   jest.advanceTimersByTime(FIX_TIMEOUT_MS);
 
-  await expect(tracker.waitForFix()).resolves.toBeNull();
+  await expect(tracker.waitForFix(new AbortController().signal)).resolves.toBeNull();
+});
+
+describe.each([
+  ['fast', -HOUR_MS],
+  ['slow', HOUR_MS],
+])('with a device clock that is an hour %s', (description, offsetMs) => {
+  const createFix = (ageMs) => ({ lat: 45, lng: -73, timestamp: Date.now() + offsetMs - ageMs });
+
+  test('the cached fix is ignored, even if it repeats', () => {
+    const { tracker, watches } = createTracker();
+    tracker.holdWatch();
+
+    watches[0].onFix(createFix(40 * MINUTE_MS));
+    watches[0].onFix(createFix(40 * MINUTE_MS));
+
+    expect(tracker.getFreshFix()).toBeNull();
+  });
+
+  test('the second of two consecutive fixes is accepted', () => {
+    const { tracker, watches } = createTracker();
+    tracker.holdWatch();
+
+    watches[0].onFix(createFix(1000));
+    watches[0].onFix(createFix(0));
+
+    expect(tracker.getFreshFix()).toMatchObject({ lat: 45, lng: -73 });
+  });
+
+  test('a fix of an earlier watch does not validate the cached fix', () => {
+    const { tracker, watches } = createTracker();
+    const releaseWatch = tracker.holdWatch();
+    watches[0].onFix(createFix(40 * MINUTE_MS + 1000));
+    releaseWatch();
+
+    tracker.holdWatch();
+    watches[1].onFix(createFix(40 * MINUTE_MS));
+
+    expect(tracker.getFreshFix()).toBeNull();
+  });
 });
 
 test('a failed watch is replaced', () => {

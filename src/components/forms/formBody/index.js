@@ -27,6 +27,7 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
   const getErrorText = useErrorText();
   const dispatch = useDispatch();
   const { form, txType, submission, cameraPermission, isLocationBlocking, focus, edit } = editor;
+  const { contentRef, getAnchorRef } = focus;
   const isCameraBlocking = form.photos.length < txType.photoMin;
   const typeName = { type: txType.name };
 
@@ -37,7 +38,7 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
   };
 
   return (
-    <View ref={focus.getContentRef()} style={[styles.body, submission.isBusy && styles.locked]}>
+    <View ref={contentRef} style={[styles.body, submission.isBusy && styles.locked]}>
       <PermissionBanner
         name="camera"
         permission={cameraPermission}
@@ -81,7 +82,7 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
       {Boolean(txType.destinationMode) && (
         <DestinationField editor={editor} error={getErrorText(errors.destinationLocationId)} />
       )}
-      <View ref={focus.getAnchorRef('photos')} style={styles.photos}>
+      <View ref={getAnchorRef('photos')} style={styles.photos}>
         <PhotosField
           photoIds={form.photos.map(({ id }) => id)}
           minCount={txType.photoMin}

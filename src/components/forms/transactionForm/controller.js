@@ -47,7 +47,10 @@ export const useTransactionForm = (editor, onSaved) => {
     () => unitId !== '' && matchUnitTypes(configuration.unitTypes, unitId).length > 0,
     [configuration, unitId],
   );
-  const { knownUnit, isSettled, refreshUnit } = useKnownUnit(isIdValid ? unitId : null);
+  const { knownUnit, isSettled, refreshUnit } = useKnownUnit(
+    form.projectId,
+    isIdValid ? unitId : null,
+  );
   const checkWithUnit = (unit) =>
     checkForm({ configuration, form: submission.previewForm(), knownUnit: unit, locale });
   const check = checkWithUnit(knownUnit);

@@ -42,6 +42,8 @@ const ListField = ({ label, options, value = '', error, onChange }) => {
       {/* The picker lies invisibly over the field, so that it looks like the other inputs. */}
       <View style={StyleSheet.absoluteFill}>
         <PickerSelect
+          // Otherwise Android's touchable wrapper takes the tap from the native picker.
+          fixAndroidTouchableBug
           items={items}
           value={value}
           placeholder={noChoice}

@@ -49,8 +49,8 @@ export const useBatchCapture = (formState) => {
         saveForm({ form: await submission.stampForm(), locale, overrideReason }),
       );
       showSavedToast(result, t);
-      if (result.remainingForm) setForm({ ...result.remainingForm, capturedAt: null, fix: null });
-      else navigation.goBack();
+      if (result.remainingForm) setForm(result.remainingForm);
+      else if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       if (error.code !== 'blocked') throw error;
       showToast({ tone: 'danger', title: t('batch.blockedCount', { count: form.rows.length }) });

@@ -37,11 +37,7 @@ export const useCapture = (formState) => {
     hasContent,
     // A form left open at another location counts as on hold.
     heldForms: storedForms.filter(
-      (stored) =>
-        stored.mode === 'single' &&
-        stored.id !== form.id &&
-        !stored.replacesId &&
-        hasFormContent(stored),
+      (stored) => stored.mode === 'single' && stored.id !== form.id && hasFormContent(stored),
     ),
     batchRowCount:
       findOpenForm(storedForms, { mode: 'batch', locationId: form.locationId })?.rows.length ?? 0,
