@@ -29,14 +29,18 @@ CREATE TABLE anomalies (
   updated_at DATETIME(3) NOT NULL DEFAULT CURRENT_TIMESTAMP(3) ON UPDATE CURRENT_TIMESTAMP(3),
   PRIMARY KEY (tenant_id, id),
   KEY anomalies_by_time (tenant_id, project_id, occurred_at, id),
-  -- The columns after id let the open count read this index alone.
+  -- The columns after id let lists and counts filter without reading rows. MySQL does that only
+  -- in a forward scan, hence DESC.
   KEY anomalies_by_status (
-    tenant_id, project_id, effective_status, occurred_at, id,
+    tenant_id, project_id, effective_status, occurred_at DESC, id DESC,
     waiting_until, location_id, origin_location_id, destination_location_id
+  ),
+  KEY anomalies_by_group (
+    tenant_id, group_key, occurred_at DESC, id DESC,
+    project_id, effective_status, location_id, origin_location_id, destination_location_id
   ),
   KEY anomalies_by_chain (tenant_id, project_id, chain_unit_id),
   KEY anomalies_by_transaction (tenant_id, transaction_id),
-  KEY anomalies_by_group (tenant_id, group_key),
   KEY anomalies_by_update (tenant_id, project_id, updated_at),
   KEY anomalies_to_notify (tenant_id, effective_status, notified_at)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

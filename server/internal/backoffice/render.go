@@ -11,6 +11,7 @@ import (
 	"net/url"
 	"path"
 	"strings"
+	"sync"
 
 	"lodeline/internal/display"
 	"lodeline/internal/model"
@@ -28,7 +29,9 @@ type page struct {
 }
 
 // parseTemplates returns one template per page, each with the layout and all parts.
-func parseTemplates() map[string]*template.Template {
+// parseTemplates defers each page to its first use, because each holds a copy of the layout and
+// all parts.
+func parseTemplates() map[string]func() *template.Template {
 	functions := template.FuncMap{
 		"icon":           readIcon,
 		"pluralize":      pluralize,
@@ -43,12 +46,14 @@ func parseTemplates() map[string]*template.Template {
 	layout := template.Must(template.New("layout.html").Funcs(functions).
 		ParseFS(embeddedFiles, "templates/layout.html", "templates/parts/*.html"))
 
-	templates := map[string]*template.Template{}
+	templates := map[string]func() *template.Template{}
 	// Glob fails only on a malformed pattern.
 	pagePaths, _ := fs.Glob(embeddedFiles, "templates/pages/*.html")
 	for _, pagePath := range pagePaths {
 		name := strings.TrimSuffix(path.Base(pagePath), ".html")
-		templates[name] = template.Must(template.Must(layout.Clone()).ParseFS(embeddedFiles, pagePath))
+		templates[name] = sync.OnceValue(func() *template.Template {
+			return template.Must(template.Must(layout.Clone()).ParseFS(embeddedFiles, pagePath))
+		})
 	}
 	return templates
 }
@@ -58,13 +63,13 @@ func (s *Server) render(w http.ResponseWriter, r *request, p page) error {
 	if err != nil {
 		return err
 	}
-	pageTemplate, isKnown := s.templates[p.Template]
+	getTemplate, isKnown := s.templates[p.Template]
 	if !isKnown {
 		return fmt.Errorf("render page: no template %q", p.Template)
 	}
 	// A template error must not leave half a page with status 200.
 	var body bytes.Buffer
-	if err := pageTemplate.Execute(&body, v); err != nil {
+	if err := getTemplate().Execute(&body, v); err != nil {
 		return fmt.Errorf("render page %q: %w", p.Template, err)
 	}
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")

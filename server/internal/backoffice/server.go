@@ -48,10 +48,10 @@ type Server struct {
 	mux         *http.ServeMux
 	crossOrigin *http.CrossOriginProtection
 	assets      assetIndex
-	templates   map[string]*template.Template
+	templates   map[string]func() *template.Template
 }
 
-// New returns the back office. It panics if an embedded template is malformed.
+// New returns the back office. It panics if the embedded layout is malformed.
 func New(options Options) *Server {
 	s := &Server{
 		Options:     options,

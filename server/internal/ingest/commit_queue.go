@@ -13,6 +13,9 @@ import (
 const (
 	maxSharedCommitSize = 200
 	sharedCommitTimeout = 15 * time.Second
+	// With a second drain goroutine, one group runs its statements while the other waits for the
+	// disk, and the replay of one long chain does not hold up the tenant's other posts.
+	maxDrainCount = 2
 )
 
 type commitFunc func(ctx context.Context, tenantID model.ID, submissions []*submission) ([]Result, error)
@@ -23,8 +26,13 @@ type commitQueue struct {
 	commit commitFunc
 
 	mutex sync.Mutex
-	// pending has an entry, possibly empty, for each tenant whose drain goroutine is running.
-	pending map[model.ID][]queuedSubmission
+	// tenants has an entry for each tenant with a running drain goroutine.
+	tenants map[model.ID]*tenantQueue
+}
+
+type tenantQueue struct {
+	pending    []queuedSubmission
+	drainCount int
 }
 
 type queuedSubmission struct {
@@ -34,25 +42,33 @@ type queuedSubmission struct {
 }
 
 func newCommitQueue(commit commitFunc) *commitQueue {
-	return &commitQueue{commit: commit, pending: map[model.ID][]queuedSubmission{}}
+	return &commitQueue{commit: commit, tenants: map[model.ID]*tenantQueue{}}
 }
 
 // share waits for the commit that includes submission. If isCommitted is false, the caller
 // must commit it alone, so that one failing post cannot fail the others.
 func (q *commitQueue) share(ctx context.Context, tenantID model.ID, submission *submission) (result Result, isCommitted bool) {
 	queued := queuedSubmission{submission: submission, result: make(chan Result, 1)}
-	q.mutex.Lock()
-	waiting, isDraining := q.pending[tenantID]
-	q.pending[tenantID] = append(waiting, queued)
-	q.mutex.Unlock()
-	if !isDraining {
-		go q.drain(tenantID)
-	}
+	q.enqueue(tenantID, queued)
 	select {
 	case result, isCommitted = <-queued.result:
 		return result, isCommitted
 	case <-ctx.Done():
 		return Result{}, false
+	}
+}
+
+func (q *commitQueue) enqueue(tenantID model.ID, queued queuedSubmission) {
+	q.mutex.Lock()
+	defer q.mutex.Unlock()
+	if q.tenants[tenantID] == nil {
+		q.tenants[tenantID] = &tenantQueue{}
+	}
+	tenant := q.tenants[tenantID]
+	tenant.pending = append(tenant.pending, queued)
+	if tenant.drainCount < maxDrainCount {
+		tenant.drainCount++
+		go q.drain(tenantID)
 	}
 }
 
@@ -71,17 +87,21 @@ func (q *commitQueue) drain(tenantID model.ID) {
 	}
 }
 
+// takeGroup returns nil if nothing is pending, and the calling drain goroutine must then end.
 func (q *commitQueue) takeGroup(tenantID model.ID) []queuedSubmission {
 	q.mutex.Lock()
 	defer q.mutex.Unlock()
-	waiting := q.pending[tenantID]
-	if len(waiting) == 0 {
-		delete(q.pending, tenantID)
+	tenant := q.tenants[tenantID]
+	if len(tenant.pending) == 0 {
+		if tenant.drainCount--; tenant.drainCount == 0 {
+			delete(q.tenants, tenantID)
+		}
 		return nil
 	}
-	size := min(len(waiting), maxSharedCommitSize)
-	q.pending[tenantID] = waiting[size:]
-	return waiting[:size]
+	size := min(len(tenant.pending), maxSharedCommitSize)
+	group := tenant.pending[:size]
+	tenant.pending = tenant.pending[size:]
+	return group
 }
 
 // commitGroup has its own context, because no single request may cancel the others.

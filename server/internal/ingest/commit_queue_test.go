@@ -12,13 +12,13 @@ import (
 	"lodeline/internal/model"
 )
 
-func TestPostsThatArriveDuringACommitShareTheNextOne(t *testing.T) {
+func TestPostsThatArriveDuringTwoCommitsShareTheNextOne(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		release := make(chan struct{})
-		var groupSizes []int
+		groupSizes := make(chan int, 5)
 		queue := newCommitQueue(func(_ context.Context, _ model.ID, submissions []*submission) ([]Result, error) {
+			groupSizes <- len(submissions)
 			<-release
-			groupSizes = append(groupSizes, len(submissions))
 			results := make([]Result, len(submissions))
 			for index, queued := range submissions {
 				results[index].ID = queued.postedID
@@ -39,8 +39,27 @@ func TestPostsThatArriveDuringACommitShareTheNextOne(t *testing.T) {
 		close(release)
 		clients.Wait()
 
-		if !slices.Equal(groupSizes, []int{1, 4}) {
-			t.Errorf("got group sizes %v, expected [1 4]", groupSizes)
+		if sizes := []int{<-groupSizes, <-groupSizes, <-groupSizes}; !slices.Equal(sizes, []int{1, 1, 3}) {
+			t.Errorf("got group sizes %v, expected [1 1 3]", sizes)
+		}
+	})
+}
+
+func TestASlowCommitDoesNotBlockTheNextPost(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		release, slowSubmission := make(chan struct{}), &submission{}
+		defer close(release)
+		queue := newCommitQueue(func(_ context.Context, _ model.ID, submissions []*submission) ([]Result, error) {
+			if submissions[0] == slowSubmission {
+				<-release
+			}
+			return make([]Result, len(submissions)), nil
+		})
+		go queue.share(t.Context(), model.ID{}, slowSubmission)
+		synctest.Wait()
+
+		if _, isCommitted := queue.share(t.Context(), model.ID{}, &submission{}); !isCommitted {
+			t.Error("the post was not committed")
 		}
 	})
 }

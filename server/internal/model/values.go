@@ -70,5 +70,9 @@ func (v Values) Value() (driver.Value, error) {
 // Scan implements sql.Scanner.
 func (v *Values) Scan(source any) error {
 	*v = nil
+	// json.Unmarshal would pass over the text twice before it calls UnmarshalJSON.
+	if content, isText := source.([]byte); isText {
+		return v.UnmarshalJSON(content)
+	}
 	return DecodeJSONColumn(source, v)
 }

@@ -124,7 +124,7 @@ func (s *Service) Read(ctx context.Context, scope model.Scope, photoID model.ID)
 	if err != nil {
 		return model.Photo{}, nil, fmt.Errorf("read photo %s: %w", photoID, err)
 	}
-	content, err := s.aead.Open(nil, nil, encrypted, getAssociatedData(photo))
+	content, err := s.aead.Open(encrypted[:0], nil, encrypted, getAssociatedData(photo))
 	if err != nil {
 		return model.Photo{}, nil, fmt.Errorf("decrypt photo %s: %w", photoID, err)
 	}

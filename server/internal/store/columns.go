@@ -1,11 +1,24 @@
 package store
 
+import "lodeline/internal/model"
+
 // transactionColumns scan into model.Transaction.
 const transactionColumns = `id, project_id, config_version, location_id, unit_id, unit_type_id, tx_type_id,
 	field_values, captured_at, batch_id, previous_transaction_id, lat, lng, gps_accuracy_m, is_gps_mocked,
 	photo_ids, rule_warnings, destination_location_id, stockpile_unit_id, override_reason,
 	user_id, device_id, tx_kind, effective_at, received_at, quantity, quantity_unit, is_late_entry, is_voided,
 	original_values, content_hash, clock_skew_seconds, is_after_deactivation, is_outside_assignment`
+
+// listTransactionFields returns pointers to the fields of t, in the order of transactionColumns.
+func listTransactionFields(t *model.Transaction) []any {
+	return []any{
+		&t.ID, &t.ProjectID, &t.ConfigVersion, &t.LocationID, &t.UnitID, &t.UnitTypeID, &t.TxTypeID,
+		&t.Values, &t.CapturedAt, &t.BatchID, &t.PreviousTransactionID, &t.Lat, &t.Lng, &t.GPSAccuracyM, &t.GPSMocked,
+		&t.PhotoIDs, &t.RuleWarnings, &t.DestinationLocationID, &t.StockpileUnitID, &t.OverrideReason,
+		&t.UserID, &t.DeviceID, &t.TxKind, &t.EffectiveAt, &t.ReceivedAt, &t.Quantity, &t.QuantityUnit, &t.IsLateEntry, &t.IsVoided,
+		&t.OriginalValues, &t.ContentHash, &t.ClockSkewSeconds, &t.IsAfterDeactivation, &t.IsOutsideAssignment,
+	}
+}
 
 // unitColumns scan into model.Unit.
 const unitColumns = `id, project_id, unit_type_id, status, status_since,

@@ -3,8 +3,6 @@ package store
 import (
 	"context"
 
-	"github.com/jmoiron/sqlx"
-
 	"lodeline/internal/model"
 	"lodeline/internal/rules"
 )
@@ -31,30 +29,6 @@ func (s *Store) StreamTransactions(
 	ctx context.Context, scope model.Scope, filter model.TransactionFilter, visit func(*model.Transaction) error,
 ) error {
 	return s.streamTransactions(ctx, selectRegister, matchTransactions(scope, filter), "ORDER BY effective_at, id", visit)
-}
-
-func (s *Store) streamTransactions(
-	ctx context.Context, selection string, where condition, suffix string, visit func(*model.Transaction) error,
-) error {
-	query, args, err := sqlx.In(selection+" WHERE "+where.sql+" "+suffix, where.args...)
-	if err != nil {
-		return wrapError("expand transaction query", err)
-	}
-	rows, err := s.db.QueryxContext(ctx, query, args...)
-	if err != nil {
-		return wrapError("stream transactions", err)
-	}
-	defer func() { _ = rows.Close() }()
-	for rows.Next() {
-		var transaction model.Transaction
-		if err := rows.StructScan(&transaction); err != nil {
-			return wrapError("scan transaction", err)
-		}
-		if err := visit(&transaction); err != nil {
-			return err
-		}
-	}
-	return wrapError("stream transactions", rows.Err())
 }
 
 // selectRegister names the clustered index. The optimizer may otherwise pick a secondary index

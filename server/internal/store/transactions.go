@@ -96,14 +96,7 @@ func (w *ChainWriter) FindPhotoAuthors(ctx context.Context, photoIDs []model.ID)
 func (w *ChainWriter) InsertTransactions(ctx context.Context, transactions []*model.Transaction) error {
 	var rows, photoRows [][]any
 	for _, t := range transactions {
-		rows = append(rows, []any{
-			w.tenantID, buildSearchText(t.Values),
-			t.ID, t.ProjectID, t.ConfigVersion, t.LocationID, t.UnitID, t.UnitTypeID, t.TxTypeID,
-			t.Values, t.CapturedAt, t.BatchID, t.PreviousTransactionID, t.Lat, t.Lng, t.GPSAccuracyM, t.GPSMocked,
-			t.PhotoIDs, t.RuleWarnings, t.DestinationLocationID, t.StockpileUnitID, t.OverrideReason,
-			t.UserID, t.DeviceID, t.TxKind, t.EffectiveAt, t.ReceivedAt, t.Quantity, t.QuantityUnit, t.IsLateEntry, t.IsVoided,
-			t.OriginalValues, t.ContentHash, t.ClockSkewSeconds, t.IsAfterDeactivation, t.IsOutsideAssignment,
-		})
+		rows = append(rows, append([]any{w.tenantID, buildSearchText(t.Values)}, listTransactionFields(t)...))
 		for _, photoID := range t.PhotoIDs {
 			photoRows = append(photoRows, []any{w.tenantID, photoID, t.ID})
 		}
