@@ -8,13 +8,11 @@
  */
 
 /**
- * The operations of openapi.yaml, but for the photo upload and the WebSocket.
+ * The operations of openapi.yaml that the app calls, except the photo upload and the WebSocket.
  * @type {Partial<Record<keyof import('./schema').operations, Operation>>}
  */
 export const OPERATIONS = {
   getHealth: { method: 'GET', path: '/health' },
-  headHealth: { method: 'HEAD', path: '/health' },
-  getReadiness: { method: 'GET', path: '/ready' },
   login: { method: 'POST', path: '/auth/login', member: 'uploadToken' },
   logout: { method: 'POST', path: '/auth/logout' },
   getConfig: { method: 'GET', path: '/config', member: 'uploadToken' },
@@ -33,7 +31,6 @@ export const OPERATIONS = {
   getUnit: { method: 'GET', path: '/units/{id}', member: 'unitTypeId' },
   getUnitChain: { method: 'GET', path: '/units/{id}/chain', member: 'transactions' },
   getUnitOrigins: { method: 'GET', path: '/units/{id}/origins', member: 'origins' },
-  getUnitCustodyPdf: { method: 'GET', path: '/units/{id}/custody.pdf', contentType: /pdf/ },
   listUnitStatuses: { method: 'GET', path: '/unit-statuses', member: 'hasMore' },
   listUnitsInTransit: { method: 'GET', path: '/units-in-transit', member: 'items' },
   listAnomalies: { method: 'GET', path: '/anomalies', member: 'items' },
@@ -46,10 +43,4 @@ export const OPERATIONS = {
     member: 'updatedCount',
   },
   getDashboard: { method: 'GET', path: '/dashboard', member: 'unitsByStatus' },
-  exportTransactions: {
-    method: 'GET',
-    path: '/exports/transactions',
-    contentType: /csv|sheet|ld\+json/,
-  },
-  exportMovements: { method: 'GET', path: '/exports/movements', contentType: /csv|sheet/ },
 };

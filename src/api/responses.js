@@ -1,6 +1,10 @@
 import { AppError } from '../domain';
 
-const parseJson = (text) => {
+/**
+ * Returns the value of JSON `text`, or null if it is malformed.
+ * @param {string} text
+ */
+export const parseJson = (text) => {
   try {
     return JSON.parse(text);
   } catch {

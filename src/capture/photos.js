@@ -1,15 +1,9 @@
 import { deleteUnusedPhotos } from '../db/cleanup';
-import { AppError, createId, formatTimestamp, PHOTO_QUALITIES } from '../domain';
+import { AppError, createId, formatTimestamp, limitLongSide, PHOTO_QUALITIES } from '../domain';
 
 const MAX_PHOTO_SIDE_PX = 1600;
 const MAX_THUMBNAIL_SIDE_PX = 240;
 const THUMBNAIL_QUALITY = 0.6;
-
-// The resizer stretches an image if given both sides, and enlarges one that is smaller.
-const limitLongSide = ({ width, height }, maxSide) => {
-  if (Math.max(width, height) <= maxSide) return {};
-  return width >= height ? { width: maxSide } : { height: maxSide };
-};
 
 /**
  * Compresses and encrypts a photo that was just taken, and deletes its plaintext files.

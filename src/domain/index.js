@@ -11,6 +11,7 @@ export * from './distance';
 export * from './fields';
 export * from './form';
 export * from './formEditing';
+export * from './imageSize';
 export * from './knownUnit';
 export * from './limits';
 export * from './numbers';

@@ -19,7 +19,7 @@ const describeValue = ({ kind, txTypeId, measurement }, { t, labels, formatNumbe
 };
 
 // Each states the measured fact, or returns null if the anomaly has no usable measurement.
-const FACT_WRITERS = {
+const FACT_FORMATTERS = {
   requiredPrior: describePrior,
   forbiddenPrior: describePrior,
   maxValue: describeValue,
@@ -95,6 +95,7 @@ export const useAnomalyText = (configVersion) => {
     getKindName,
     describeContext,
     describeFact: (anomaly) =>
-      FACT_WRITERS[anomaly.kind]?.(anomaly, { ...translator, labels }) ?? getKindName(anomaly.kind),
+      FACT_FORMATTERS[anomaly.kind]?.(anomaly, { ...translator, labels }) ??
+      getKindName(anomaly.kind),
   };
 };

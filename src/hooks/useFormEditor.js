@@ -43,7 +43,7 @@ export const useFormEditor = ({ form, updateForm }) => {
   const isLocationBlocking =
     txType.requiresGps && submission.gpsWatch.permission.isRefused && !form.fix && !form.replacesId;
 
-  // Returns the errors to show, by name. The input being typed in keeps its error back.
+  // Returns the errors to show, by name. The input being typed in hides its error.
   const getVisibleErrors = (errors) =>
     Object.fromEntries(
       listErrors(errors, txType).filter(
@@ -53,7 +53,7 @@ export const useFormEditor = ({ form, updateForm }) => {
     );
 
   // Shows all errors, scrolls to the first, and returns whether there is none.
-  const validate = (errors) => {
+  const validateForm = (errors) => {
     const [firstName] = listErrors(errors, txType)[0] ?? [];
     if (!firstName && !isLocationBlocking) return true;
     setValidatedFormId(form.id);
@@ -82,7 +82,7 @@ export const useFormEditor = ({ form, updateForm }) => {
     focus,
     edit,
     getVisibleErrors,
-    validate,
+    validateForm,
   };
 };
 

@@ -36,16 +36,14 @@ export const keepAwake = { activate: activateKeepAwake, deactivate: deactivateKe
 
 /** @type {import('../context/services').Services['haptics']} */
 export const haptics = {
-  /**
-   *
-   */
-  vibrate: () => Vibration.vibrate(VIBRATION_MS),
+  vibrate() {
+    Vibration.vibrate(VIBRATION_MS);
+  },
 };
 
 /** @type {import('../context/services').Services['locale']} */
 export const locale = {
-  /**
-   *
-   */
-  getLanguageTag: () => getLocales()[0].languageTag,
+  getLanguageTag() {
+    return getLocales()[0].languageTag;
+  },
 };

@@ -14,10 +14,7 @@ import { storage } from './storage';
 import { uploadFile } from './uploadFile';
 
 const clock = {
-  /**
-   *
-   */
-  now: () => Date.now(),
+  now: Date.now,
 };
 
 /** @type {import('../context/services').Services} */

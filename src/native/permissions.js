@@ -30,9 +30,6 @@ export const permissions = {
     return statuses[systemPermissions[0]];
   },
 
-  /**
-   *
-   */
   openSettings() {
     return openSettings('application');
   },

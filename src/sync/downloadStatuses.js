@@ -6,7 +6,7 @@ const MAX_BUFFERED_UNIT_COUNT = 100_000;
 const toListedUnit = (unit) => ({
   id: unit.id,
   unitTypeId: unit.unitTypeId,
-  lastLocationId: unit.lastLocationId,
+  originLocationId: unit.originLocationId,
   statusSince: unit.statusSince,
   destinationLocationId: unit.destinationLocationId,
   dispatchedQuantity: unit.dispatchedQuantity,

@@ -1,18 +1,11 @@
 import { getEventsSocketArguments } from '../api';
+import { parseJson } from '../api/responses';
 import { computeBackoffMs } from './backoff';
 import { createThrottle } from './throttle';
 
 // A busy project sends events all the time, and a sync costs three requests.
 const REFETCH_INTERVAL_MS = 2000;
 const STATUS_SYNC_INTERVAL_MS = 10_000;
-
-const parseEventType = (data) => {
-  try {
-    return JSON.parse(data).type;
-  } catch {
-    return null;
-  }
-};
 
 /**
  * Listens to the server's change events, and reconnects with backoff.
@@ -46,7 +39,7 @@ export const watchServerEvents = ({ services, account, refetchScreens, requestSy
       failureCount = 0;
     };
     socket.onmessage = ({ data }) => {
-      const type = parseEventType(data);
+      const type = parseJson(data)?.type;
       if (type) handleEvent(type);
     };
     socket.onclose = () => {

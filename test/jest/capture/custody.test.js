@@ -63,12 +63,26 @@ describe('destination', () => {
       id: 'TL-10001',
       status: 'in_transit',
       statusSince: new Date().toISOString(),
-      lastLocationId: locations.pit.id,
       destinationLocationId: locations.landfill.id,
     });
     await pressButton(/^TL-10001/);
 
     expect(await screen.findByDisplayValue('TL-10001')).toBeOnTheScreen();
+  });
+
+  test('a load on its way names its origin, not where it was last weighed', async () => {
+    await openWithUnit({
+      id: 'TL-10001',
+      status: 'in_transit',
+      statusSince: new Date().toISOString(),
+      originLocationId: locations.pit.id,
+      lastLocationId: locations.landfill.id,
+      destinationLocationId: locations.landfill.id,
+    });
+
+    const card = await screen.findByRole('button', { name: /^TL-10001/ });
+
+    expect(card).toHaveTextContent(/North pit/);
   });
 });
 

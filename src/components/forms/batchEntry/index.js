@@ -48,7 +48,7 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
     );
   }
 
-  const submit = (code) => {
+  const submitCode = (code) => {
     setText('');
     if (code.trim()) onCode(code);
   };
@@ -73,7 +73,7 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
               icon={Plus}
               color="primary"
               label={t('batch.add')}
-              onPress={() => submit(text)}
+              onPress={() => submitCode(text)}
             />
           }
           autoCapitalize="characters"
@@ -83,7 +83,7 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
           submitBehavior="submit"
           containerStyle={styles.input}
           onChangeText={setText}
-          onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
+          onSubmitEditing={({ nativeEvent }) => submitCode(nativeEvent.text)}
         />
         {!cameraPermission.isRefused && (
           <IconButton

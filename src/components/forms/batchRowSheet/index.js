@@ -29,13 +29,13 @@ const BatchRowSheet = ({ editor, initialRow, knownUnit, onClose }) => {
   });
   const quantityField = txType.fields.find(({ key }) => key === txType.quantityField);
   const quantityError = errors.fields[txType.quantityField] ?? errors.quantity;
-  const finish = () => (quantityError ? setIsChecked(true) : onClose(row));
+  const submitRow = () => (quantityError ? setIsChecked(true) : onClose(row));
 
   return (
     <BottomSheet
       isVisible
       title={row.unitId}
-      footer={<Button label={t('common.done')} onPress={finish} />}
+      footer={<Button label={t('common.done')} onPress={submitRow} />}
       onClose={() => onClose(row)}
     >
       {unitTypeOptions.length > 1 &&
@@ -61,7 +61,7 @@ const BatchRowSheet = ({ editor, initialRow, knownUnit, onClose }) => {
           keyboardType="decimal-pad"
           returnKeyType="done"
           onChangeText={(quantityInput) => setRow({ ...row, quantityInput })}
-          onSubmitEditing={finish}
+          onSubmitEditing={submitRow}
         />
       )}
     </BottomSheet>

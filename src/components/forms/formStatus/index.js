@@ -1,11 +1,10 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useServices } from '../../../context/services';
 import { computeDistanceM, MAX_GPS_ACCURACY_M } from '../../../domain';
 import { useGpsState } from '../../../hooks/useGpsFix';
+import { useNow } from '../../../hooks/useNow';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import Banner from '../../feedback/banner';
@@ -15,16 +14,6 @@ import createStyles from './styles';
 const CLOCK_INTERVAL_MS = 10_000;
 // The footer does not scroll, so its text scales less to leave room for the form.
 const MAX_FONT_SCALE = 1.3;
-
-const useCurrentTime = () => {
-  const { clock } = useServices();
-  const [now, setNow] = useState(() => clock.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(clock.now()), CLOCK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [clock]);
-  return now;
-};
 
 const describePosition = ({ status, fix }, location, { t, formatDistance }) => {
   if (!fix) {
@@ -59,7 +48,7 @@ const FormStatus = ({ editor: { form, location, submission }, quantity = null, q
   const translator = useTranslation();
   const { t, formatTime, formatDateTime, formatNumber, formatQuantity } = translator;
   const liveState = useGpsState(submission.gpsWatch);
-  const now = useCurrentTime();
+  const now = useNow(CLOCK_INTERVAL_MS);
 
   const isStamped = form.capturedAt !== null;
   const { Icon, color, text } = describePosition(

@@ -51,7 +51,7 @@ const SameAsLast = ({ editor: { form, txType, configuration, edit } }) => {
     .join(' · ');
   if (!summary) return null;
 
-  const refill = () =>
+  const refillBlanks = () =>
     edit(({ inputs }) => ({
       inputs: {
         ...inputs,
@@ -65,7 +65,7 @@ const SameAsLast = ({ editor: { form, txType, configuration, edit } }) => {
     <Touchable
       aria-label={`${t('capture.sameAsLast')}, ${summary}`}
       style={styles.control}
-      onPress={refill}
+      onPress={refillBlanks}
     >
       <History size={22} color={colors.primary} />
       <View style={styles.texts}>

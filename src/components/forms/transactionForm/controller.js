@@ -37,7 +37,7 @@ export const useTransactionForm = (editor, onSaved) => {
   const { form, configuration, txType, submission, focus, edit } = editor;
   const { t, locale } = useTranslation();
   const dispatch = useDispatch();
-  const [isExceptionOpen, setIsExceptionOpen] = useState(false);
+  const [isOverrideOpen, setIsOverrideOpen] = useState(false);
   const isUsingKeyboard = useRef(false);
   const focusTimer = useRef(null);
   useEffect(() => () => clearTimeout(focusTimer.current), []);
@@ -102,8 +102,8 @@ export const useTransactionForm = (editor, onSaved) => {
     }
   };
 
-  const save = (overrideReason) => {
-    if (!editor.validate(check.errors)) return;
+  const submitForm = (overrideReason) => {
+    if (!editor.validateForm(check.errors)) return;
     submission.runSubmission(async () => {
       const result = await saveUnlessBlocked(overrideReason);
       if (!result) {
@@ -126,9 +126,9 @@ export const useTransactionForm = (editor, onSaved) => {
     blocks: isSettled ? check.blocks : [],
     ruleWarnings: isSettled ? check.warnings.filter(({ ruleId }) => ruleId) : [],
     enterCode,
-    save,
-    isExceptionOpen,
-    openException: () => setIsExceptionOpen(editor.validate(check.errors)),
-    closeException: () => setIsExceptionOpen(false),
+    submitForm,
+    isOverrideOpen,
+    openOverride: () => setIsOverrideOpen(editor.validateForm(check.errors)),
+    closeOverride: () => setIsOverrideOpen(false),
   };
 };

@@ -10,10 +10,10 @@ import ChoiceField from '../../inputs/choiceField';
 import { useErrorText } from '../../inputs/fieldsForm/errorText';
 import Screen from '../../layout/screen';
 import { describeBreaches } from '../breachText';
-import ExceptionSheet from '../exceptionSheet';
+import OverrideSheet from '../overrideSheet';
 import FormBody from '../formBody';
 import FormStatus from '../formStatus';
-import IncomingLoads from '../incomingLoads';
+import IncomingUnits from '../incomingUnits';
 import SaveButton from '../saveButton';
 import UnitIdField from '../unitIdField';
 import { useTransactionForm } from './controller';
@@ -45,8 +45,8 @@ const TransactionForm = ({
   const { form, configuration, cameraPermission, focus, edit } = editor;
 
   const errors = editor.getVisibleErrors(check.errors);
-  const loadTypes = configuration.unitTypes.filter(({ isStockpile }) => !isStockpile);
-  const quantityUnit = check.unitType?.quantityUnit ?? getCommonQuantityUnit(loadTypes);
+  const movableTypes = configuration.unitTypes.filter(({ isStockpile }) => !isStockpile);
+  const quantityUnit = check.unitType?.quantityUnit ?? getCommonQuantityUnit(movableTypes);
   const idError = errors.unitId?.code === 'required' ? { code: 'unitIdRequired' } : errors.unitId;
   const status = knownUnit && getStatusLabel(configuration, knownUnit.status);
 
@@ -61,7 +61,7 @@ const TransactionForm = ({
           <FormStatus editor={editor} quantity={check.quantity} quantityUnit={quantityUnit} />
           <ButtonRow weights={[1, 6]}>
             {!isKeyboardCrowding && secondaryButton}
-            <SaveButton editor={editor} label={saveLabel} onPress={() => controller.save()} />
+            <SaveButton editor={editor} label={saveLabel} onPress={() => controller.submitForm()} />
           </ButtonRow>
         </>
       }
@@ -78,7 +78,7 @@ const TransactionForm = ({
             error={!isIdValid && getErrorText(idError)}
             hint={[check.unitType?.name, status].filter(Boolean).join(' · ')}
             unitTypes={configuration.unitTypes}
-            newIdUnitTypes={loadTypes}
+            newIdUnitTypes={movableTypes}
             isValid={isIdValid && blocks.length === 0}
             isCameraRefused={cameraPermission.isRefused}
             onChangeText={(unitId) => edit({ unitId, unitTypeId: null }, 'unitId')}
@@ -94,7 +94,7 @@ const TransactionForm = ({
             />
           )}
           {!isIdValid && !form.replacesId && (
-            <IncomingLoads
+            <IncomingUnits
               editor={editor}
               onSelect={({ id, unitTypeId }) => controller.enterCode(id, { unitTypeId })}
             />
@@ -105,7 +105,7 @@ const TransactionForm = ({
               icon={Ban}
               message={describeBreaches(blocks, t)}
               actionLabel={t('capture.exception.action')}
-              onAction={check.canOverride ? controller.openException : undefined}
+              onAction={check.canOverride ? controller.openOverride : undefined}
             />
           )}
           {ruleWarnings.length > 0 && (
@@ -113,12 +113,12 @@ const TransactionForm = ({
           )}
         </View>
       </FormBody>
-      <ExceptionSheet
+      <OverrideSheet
         key={form.id}
-        isVisible={controller.isExceptionOpen}
+        isVisible={controller.isOverrideOpen}
         commonReasons={configuration.project.overrideReasons}
-        onSubmit={controller.save}
-        onClose={controller.closeException}
+        onSubmit={controller.submitForm}
+        onClose={controller.closeOverride}
       />
     </Screen>
   );

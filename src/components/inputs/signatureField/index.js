@@ -25,7 +25,7 @@ const SignatureSheet = ({ title, signature, onClose }) => {
   const hasStrokes = strokes.length > 0;
 
   // Closing keeps an incomplete signature, which the form then reports.
-  const close = () => onClose(hasName || hasStrokes ? { signerName, strokes } : null);
+  const closeSheet = () => onClose(hasName || hasStrokes ? { signerName, strokes } : null);
 
   return (
     <BottomSheet
@@ -37,11 +37,11 @@ const SignatureSheet = ({ title, signature, onClose }) => {
           <Button variant="secondary" label={t('common.clear')} onPress={() => setStrokes([])} />
           <Button
             label={t('common.done')}
-            onPress={() => (hasName === hasStrokes ? close() : setIsChecked(true))}
+            onPress={() => (hasName === hasStrokes ? closeSheet() : setIsChecked(true))}
           />
         </ButtonRow>
       }
-      onClose={close}
+      onClose={closeSheet}
     >
       <View style={styles.sheetContent}>
         <TextField

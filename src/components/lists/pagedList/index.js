@@ -1,9 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { NO_SCROLL_ANCHORING } from '../../../constants/lists';
 import { usePullToRefresh } from '../../../hooks/useRefresh';
 import SkeletonList from '../../feedback/skeletonList';
-
-// By default the list holds its position when rows are added on top, which hides a live update.
-const FOLLOW_NEW_ROWS = { disabled: true };
 
 const getItemId = (item) => item.id;
 
@@ -18,7 +16,7 @@ const PagedList = ({ query, ...listProps }) => (
     keyExtractor={getItemId}
     keyboardDismissMode="on-drag"
     keyboardShouldPersistTaps="handled"
-    maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+    maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
     ListFooterComponent={query.isFetchingNextPage ? <SkeletonList rowCount={1} /> : null}
     onEndReached={() => query.hasNextPage && query.fetchNextPage()}
     onEndReachedThreshold={1}

@@ -1,6 +1,6 @@
 import { getDistance, interpolatePoint } from './geometry';
 
-export const MARKER_RADIUS = 13;
+const MARKER_RADIUS = 13;
 const SUMMARY_RADIUS = 19;
 // A larger cluster becomes one marker that shows its point count.
 const MAX_RING_SIZE = 4;

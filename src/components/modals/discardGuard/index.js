@@ -4,10 +4,11 @@ import { useTranslation } from '../../../translations';
 import ConfirmSheet from '../confirmSheet';
 
 /**
- * Asks before the user leaves a screen while it `hasUnsavedInput`.
- * @param {{ hasUnsavedInput: boolean }} props
+ * Asks before the user leaves a screen while it `hasUnsavedInput`. The other props replace the
+ * default wording.
+ * @param {{ hasUnsavedInput: boolean, title?: string, message?: string, confirmLabel?: string }} props
  */
-const DiscardGuard = ({ hasUnsavedInput }) => {
+const DiscardGuard = ({ hasUnsavedInput, ...wording }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
@@ -21,6 +22,7 @@ const DiscardGuard = ({ hasUnsavedInput }) => {
       message={t('discardInput.message')}
       confirmLabel={t('discardInput.confirm')}
       cancelLabel={t('discardInput.cancel')}
+      {...wording}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

@@ -39,10 +39,10 @@ const PhotoCamera = ({ onPhoto, onClose }) => {
   };
 
   // Closing during storage would let the photo arrive on a later form.
-  const close = () => !isBusy && onClose();
+  const closeCamera = () => !isBusy && onClose();
 
   return (
-    <DarkModal title={t('capture.photos.add')} onClose={close}>
+    <DarkModal title={t('capture.photos.add')} onClose={closeCamera}>
       <CameraPane camera={camera} />
       {errorMessage && <Banner isFullWidth tone="danger" message={errorMessage} />}
       <Touchable

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '../../../context/services';
-import { normalizeUnitId } from '../../../domain';
+import { limitLongSide, normalizeUnitId } from '../../../domain';
 import { createFrameFilter } from './frameFilter';
 
 // Android's decoder ignores EXIF orientation, so it gets an upright copy of at most this size.
@@ -11,9 +11,7 @@ const DECODE_QUALITY = 0.9;
 const readPhotoCodes = async ({ images, files }, uri) => {
   const temporaryUris = [uri];
   try {
-    const { width, height } = await images.getImageSize(uri);
-    const longSide = width >= height ? 'width' : 'height';
-    const size = Math.max(width, height) > DECODE_SIZE_PX ? { [longSide]: DECODE_SIZE_PX } : {};
+    const size = limitLongSide(await images.getImageSize(uri), DECODE_SIZE_PX);
     const copy = await images.resizeImage(uri, { ...size, quality: DECODE_QUALITY });
     temporaryUris.push(copy.uri);
     return await images.readBarcodes(copy.uri);

@@ -38,7 +38,7 @@ export const useBatchCapture = (formState) => {
   const sharedErrors = { ...sharedCheck.errors, unitId: null };
 
   const validateValues = () => {
-    const isValid = editor.validate(sharedErrors);
+    const isValid = editor.validateForm(sharedErrors);
     setIsEditingValues(!isValid);
     return isValid;
   };
@@ -71,7 +71,7 @@ export const useBatchCapture = (formState) => {
         await saveRows(overrideReason);
       }),
     isLeaving,
-    close: () => (hasFormContent(form) ? setIsLeaving(true) : navigation.goBack()),
+    closeBatch: () => (hasFormContent(form) ? setIsLeaving(true) : navigation.goBack()),
     cancelLeaving: () => setIsLeaving(false),
     keepBatch: () => {
       setIsLeaving(false);

@@ -24,7 +24,7 @@ const BatchForm = ({ formState }) => {
       title={isEditingValues ? t('batch.valuesTitle') : editor.txType.name}
       subtitle={t('batch.subtitle', { location: editor.location.name })}
       right={<SyncIndicator />}
-      onClose={batch.close}
+      onClose={batch.closeBatch}
     >
       {isEditingValues && <TxTypeChips editor={editor} />}
     </Header>

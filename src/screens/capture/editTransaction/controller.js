@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { ROUTES } from '../../../constants/routes';
@@ -30,19 +30,14 @@ export const useEditForm = (transactionId) => {
 };
 
 /**
- * Edits the form of a failed item, and asks before leaving with unsaved changes.
+ * Edits the form of a failed item, and returns to the Queue after its save.
  * @param {import('../../../domain/form').Form} initialForm
  */
 export const useEditTransaction = (initialForm) => {
   const navigation = useNavigation();
   const formState = useFormState(initialForm);
   const editor = useFormEditor(formState);
-  const [leaveAction, setLeaveAction] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
-
-  usePreventRemove(formState.form !== initialForm && !isSaved, ({ data }) =>
-    setLeaveAction(data.action),
-  );
 
   // The saved item has a new ID, so the detail screen of the old one is skipped.
   useEffect(() => {
@@ -52,11 +47,6 @@ export const useEditTransaction = (initialForm) => {
   return {
     editor,
     handleSaved: () => setIsSaved(true),
-    isLeaving: leaveAction !== null,
-    cancelLeaving: () => setLeaveAction(null),
-    discardChanges: () => {
-      setLeaveAction(null);
-      navigation.dispatch(leaveAction);
-    },
+    hasUnsavedInput: formState.form !== initialForm && !isSaved,
   };
 };

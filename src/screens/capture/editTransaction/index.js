@@ -6,7 +6,7 @@ import SkeletonList from '../../../components/feedback/skeletonList';
 import TransactionForm from '../../../components/forms/transactionForm';
 import Header from '../../../components/headers/header';
 import Screen from '../../../components/layout/screen';
-import ConfirmSheet from '../../../components/modals/confirmSheet';
+import DiscardGuard from '../../../components/modals/discardGuard';
 import { selectQueueRow } from '../../../redux';
 import { useTranslation } from '../../../translations';
 import { useEditForm, useEditTransaction } from './controller';
@@ -33,14 +33,11 @@ const EditForm = ({ initialForm, onBack }) => {
         notices={syncError && <Banner tone="danger" message={translateError(syncError)} />}
         onSaved={controller.handleSaved}
       />
-      <ConfirmSheet
-        isDestructive
-        isVisible={controller.isLeaving}
+      <DiscardGuard
+        hasUnsavedInput={controller.hasUnsavedInput}
         title={t('capture.edit.discardTitle')}
         message={t('capture.edit.discardMessage')}
         confirmLabel={t('capture.edit.discard')}
-        onConfirm={controller.discardChanges}
-        onClose={controller.cancelLeaving}
       />
     </>
   );

@@ -12,15 +12,13 @@ import SearchInput from '../../../components/inputs/searchInput';
 import Screen from '../../../components/layout/screen';
 import ListRow from '../../../components/lists/listRow';
 import SectionBand from '../../../components/lists/sectionBand';
+import { NO_SCROLL_ANCHORING } from '../../../constants/lists';
 import { useTodayStart } from '../../../hooks/useTodayStart';
 import { useTranslation } from '../../../translations';
 import { useQueueController } from './controller';
 import CountFilters from './countFilters';
 import QueueRow from './queueRow';
 import SyncPanel from './syncPanel';
-
-// By default the list holds its position when rows are added on top, which hides a new save.
-const FOLLOW_NEW_ROWS = { disabled: true };
 
 const getItemKey = (item) => item.key;
 const getItemType = (item) => item.type;
@@ -115,7 +113,7 @@ const QueueScreen = () => {
           keyExtractor={getItemKey}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+          maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
           renderItem={renderItem}
           ListHeaderComponent={
             unitIdQuery ? (

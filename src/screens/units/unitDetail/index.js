@@ -10,6 +10,7 @@ import SkeletonList from '../../../components/feedback/skeletonList';
 import StaleBanner from '../../../components/feedback/staleBanner';
 import Header from '../../../components/headers/header';
 import Screen from '../../../components/layout/screen';
+import { NO_SCROLL_ANCHORING } from '../../../constants/lists';
 import { useLabels } from '../../../hooks/useLabels';
 import { usePullToRefresh } from '../../../hooks/useRefresh';
 import { useStyles } from '../../../themes';
@@ -21,9 +22,6 @@ import Provenance from './provenance';
 import StepRow from './stepRow';
 import StepSheet from './stepSheet';
 import createStyles from './styles';
-
-// By default the list holds its first row in position, which hides a header that grows.
-const FOLLOW_HEADER = { disabled: true };
 
 const getStepId = (step) => step.id;
 
@@ -62,7 +60,7 @@ const Chain = ({ controller: { unitId, query, steps, hasServerChain, setOpenStep
     <FlashList
       data={steps}
       keyExtractor={getStepId}
-      maintainVisibleContentPosition={FOLLOW_HEADER}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       renderItem={({ item }) => <StepRow step={item} chainUnitId={unitId} onOpen={setOpenStepId} />}
       ListHeaderComponent={
         <View style={styles.listHeader}>

@@ -8,15 +8,15 @@ import Touchable from '../../buttons/touchable';
 import AppText from '../../text/appText';
 import createStyles from './styles';
 
-// These kinds start a movement, so a load on its way is never their subject.
+// These kinds start a movement, so a unit on its way is never their subject.
 const OUTGOING_KINDS = ['dispatch', 'split'];
 
 /**
- * The loads dispatched to this location, narrowed by what is typed as the unit ID.
+ * The units dispatched to this location, narrowed by what is typed as the unit ID.
  * @param {{ editor: import('../../../hooks/useFormEditor').FormEditor,
  *   onSelect: (unit: { id: string, unitTypeId: string }) => void }} props
  */
-const IncomingLoads = ({ editor: { form, txType, configuration }, onSelect }) => {
+const IncomingUnits = ({ editor: { form, txType, configuration }, onSelect }) => {
   const styles = useStyles(createStyles);
   const { t, formatQuantity, formatDateTime } = useTranslation();
   const query = normalizeUnitId(form.unitId);
@@ -35,7 +35,7 @@ const IncomingLoads = ({ editor: { form, txType, configuration }, onSelect }) =>
       <Touchable style={styles.card} onPress={() => onSelect(unit)}>
         <AppText variant="unitId">{unit.id}</AppText>
         <AppText variant="caption" color="mutedText" numberOfLines={1}>
-          {findById(configuration.locations, unit.lastLocationId)?.name}
+          {findById(configuration.locations, unit.originLocationId)?.name}
         </AppText>
         <AppText variant="caption" color="mutedText">
           {details.filter(Boolean).join(' · ')}
@@ -63,4 +63,4 @@ const IncomingLoads = ({ editor: { form, txType, configuration }, onSelect }) =>
   );
 };
 
-export default IncomingLoads;
+export default IncomingUnits;

@@ -13,13 +13,13 @@ import AppText from '../../text/appText';
  * @param {{ isVisible: boolean, commonReasons?: string[], onSubmit: (reason: string) => void,
  *   onClose: () => void }} props
  */
-const ExceptionSheet = ({ isVisible, commonReasons = [], onSubmit, onClose }) => {
+const OverrideSheet = ({ isVisible, commonReasons = [], onSubmit, onClose }) => {
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const [isChecked, setIsChecked] = useState(false);
   const trimmedReason = reason.trim();
 
-  const submit = (chosenReason) => {
+  const submitReason = (chosenReason) => {
     onClose();
     onSubmit(chosenReason);
   };
@@ -31,7 +31,7 @@ const ExceptionSheet = ({ isVisible, commonReasons = [], onSubmit, onClose }) =>
       footer={
         <Button
           label={t('capture.exception.save')}
-          onPress={() => (trimmedReason ? submit(trimmedReason) : setIsChecked(true))}
+          onPress={() => (trimmedReason ? submitReason(trimmedReason) : setIsChecked(true))}
         />
       }
       onClose={onClose}
@@ -42,7 +42,7 @@ const ExceptionSheet = ({ isVisible, commonReasons = [], onSubmit, onClose }) =>
           key={commonReason}
           isOutlined
           label={commonReason}
-          onPress={() => submit(commonReason)}
+          onPress={() => submitReason(commonReason)}
         />
       ))}
       <TextField
@@ -60,4 +60,4 @@ const ExceptionSheet = ({ isVisible, commonReasons = [], onSubmit, onClose }) =>
   );
 };
 
-export default ExceptionSheet;
+export default OverrideSheet;
