@@ -67,9 +67,12 @@ export const createDateFormatters = (locale, t) => {
     const format = new Intl.DateTimeFormat(locale, options);
     return (date) => replaceNarrowSpaces(format.format(new Date(date)));
   };
-  const formatClockTime = createFormatter({ hour: 'numeric', minute: '2-digit' });
-  const formatTime = (date) => formatClockTime(date).replace(/ /g, NO_BREAK_SPACE);
-  const formatDate = createFormatter({ day: 'numeric', month: 'short' });
+  const createNoBreakFormatter = (options) => {
+    const format = createFormatter(options);
+    return (date) => format(date).replace(/ /g, NO_BREAK_SPACE);
+  };
+  const formatTime = createNoBreakFormatter({ hour: 'numeric', minute: '2-digit' });
+  const formatDate = createNoBreakFormatter({ day: 'numeric', month: 'short' });
   const formatFullDate = createFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekday = createFormatter({ weekday: 'long', day: 'numeric', month: 'long' });
 

@@ -42,7 +42,7 @@ export default {
     accuracy: 'Accuracy',
     noPosition: 'Not recorded',
     showUnit: 'Unit history',
-    showTicket: 'Driver’s ticket',
+    showTicket: 'Hand-over ticket',
     edit: 'Edit and send again',
     serverReason: 'The server said: %{reason}',
     advice: {

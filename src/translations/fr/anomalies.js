@@ -16,7 +16,7 @@ export default {
   },
   empty: {
     title: 'Rien à examiner',
-    message: 'Une saisie qui enfreint une règle ou un chargement en retard s’affiche ici.',
+    message: 'Les saisies qui enfreignent une règle et les chargements en retard s’affichent ici.',
     filteredTitle: 'Aucune anomalie pour ces filtres',
     showAll: 'Voir toutes les anomalies',
   },
@@ -37,7 +37,7 @@ export default {
     gpsMocked: 'Position GPS simulée',
     receivedAfterDeactivation: 'Envoi d’un compte désactivé',
     locationNotAssigned: 'Lieu non attribué à l’utilisateur',
-    stockpileOverdrawn: 'Stock dépassé',
+    stockpileOverdrawn: 'Solde de la pile dépassé',
   },
   facts: {
     noEarlierRecord: '%{type} sans saisie antérieure',
@@ -47,7 +47,7 @@ export default {
     removedField: 'Valeur',
     geofence: 'À %{distance} du site',
     duplicate: '%{type} de nouveau après %{duration}',
-    notArrived: 'Pas arrivé après %{duration}',
+    notArrived: 'Non arrivé après %{duration}',
     arrivedLate: 'Arrivé après %{duration}',
     destinationMatch: 'Attendu à %{location}',
     less: '%{percent} de moins à l’arrivée',
@@ -60,12 +60,12 @@ export default {
   checks: {
     clockSkew: 'L’horloge du téléphone doit être à moins de 10 minutes de celle du serveur.',
     gpsMissing: 'Ce type de saisie exige une position GPS.',
-    gpsInaccurate: 'La position GPS doit être précise à 100 m.',
+    gpsInaccurate: 'La position GPS doit être précise à 100 m près.',
     gpsMocked: 'La position ne doit pas venir d’une application de simulation.',
     receivedAfterDeactivation:
       'Les saisies doivent être envoyées avant la désactivation du compte.',
     locationNotAssigned: 'Chacun ne saisit que sur les lieux qui lui sont attribués.',
-    stockpileOverdrawn: 'Un stock ne peut pas fournir plus qu’il ne contient.',
+    stockpileOverdrawn: 'Une pile ne peut pas fournir plus qu’elle ne contient.',
   },
   detail: {
     rule: 'Règle',
@@ -106,7 +106,7 @@ export default {
       other: '%{count} anomalies d’un même téléphone',
     },
     hint: 'Un seul commentaire couvre toutes les anomalies non résolues ci-dessous.',
-    acknowledge: 'Tout noter',
+    acknowledge: 'Prendre note',
     resolve: 'Tout résoudre',
     done: {
       acknowledged: {

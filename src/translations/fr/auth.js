@@ -13,13 +13,13 @@ export default {
   serverAddress: 'Adresse du serveur',
   serverAddressHint: 'Votre administrateur vous fournit cette adresse.',
   sessionExpiring: {
-    one: 'Trouvez du réseau aujourd’hui pour garder votre session.',
-    other: 'Trouvez du réseau d’ici %{count} jours pour garder votre session.',
+    one: 'Connectez-vous au réseau aujourd’hui pour garder votre session.',
+    other: 'Connectez-vous au réseau d’ici %{count} jours pour garder votre session.',
   },
   sessionEnded: {
     expired: {
       title: 'Reconnectez-vous',
-      message: 'Ce téléphone est resté 14 jours hors ligne. Vos saisies sont conservées.',
+      message: 'Ce téléphone est resté 14 jours hors ligne. Vos saisies sont conservées.',
     },
     revoked: {
       title: 'Votre session a été fermée',
@@ -40,16 +40,16 @@ export default {
   },
   locations: {
     title: 'Où êtes-vous ?',
-    search: 'Rechercher un lieu',
+    search: 'Rechercher un site',
     here: 'Vous êtes ici',
-    others: 'Autres lieux',
-    showAll: 'Afficher tous les lieux',
-    emptyTitle: 'Vous n’avez aucun lieu dans ce projet',
+    others: 'Autres sites',
+    showAll: 'Afficher tous les sites',
+    emptyTitle: 'Vous n’avez aucun site dans ce projet',
     emptyMessage: 'Demandez à votre administrateur de vous en attribuer un, puis actualisez.',
     confirmTitle: 'Passer à %{name} ?',
     confirmMessage:
       'Les prochaines saisies seront faites à %{name}. Celles déjà enregistrées restent à %{currentName}.',
-    confirm: 'Changer de lieu',
+    confirm: 'Changer de site',
     gps: {
       searching: 'Recherche de votre position…',
       ready: 'Distances depuis votre position, à %{accuracy} près',

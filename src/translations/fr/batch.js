@@ -3,7 +3,7 @@ export default {
   valuesTitle: 'Valeurs communes',
   valuesHint: 'Ces valeurs et ces photos s’appliquent à chaque unité de la série.',
   startScanning: 'Commencer à scanner',
-  resumeScanning: 'Reprendre le scan',
+  resumeScanning: 'Continuer à scanner',
   editValues: 'Modifier',
   scanHint: 'Visez l’étiquette suivante',
   typeIds: 'Saisir les numéros',
@@ -15,13 +15,13 @@ export default {
   emptyMessage:
     'Scannez ou saisissez chaque étiquette. Chaque unité s’affiche ici avec son résultat.',
   duplicate: '%{unitId} est déjà dans cette série',
-  full: '%{unitId} n’a pas été ajouté : une série compte au plus %{max} unités',
+  full: '%{unitId} n’a pas été ajouté : une série compte au plus %{max} unités',
   ready: 'Prête',
   checking: 'Vérification…',
   remove: 'Retirer %{unitId}',
   rowQuantityHint: 'Laissez vide pour garder la valeur commune.',
   saveAll: 'Tout enregistrer',
-  saveAllWithSummary: 'Tout enregistrer · %{summary}',
+  saveAllWithSummary: 'Enregistrer %{summary}',
   unitCount: { one: '%{count} unité', other: '%{count} unités' },
   saved: { one: '%{count} unité enregistrée', other: '%{count} unités enregistrées' },
   scannedWhileSaving: 'Étiquette non ajoutée pendant l’enregistrement. Scannez-la de nouveau.',
@@ -30,7 +30,7 @@ export default {
     other: '%{count} unités ne peuvent pas être enregistrées et restent dans la liste',
   },
   leave: {
-    title: 'Quitter cette série ?',
+    title: 'Quitter cette série ?',
     message:
       'Elle n’est pas enregistrée. Gardez-la pour plus tard, ou supprimez-la avec ses photos.',
     keep: 'Garder pour plus tard',

@@ -1,6 +1,6 @@
 export default {
   offline: 'Il faut du réseau une première fois. Les chiffres restent ensuite sur ce téléphone.',
-  stamp: 'Chiffres pour %{range}, obtenus le %{time}.',
+  stamp: 'Chiffres de la période %{range}, obtenus le %{time}.',
   emptyTitle: 'Aucune saisie sur cette période',
   emptyAction: 'Changer les dates',
   presets: {
@@ -18,16 +18,16 @@ export default {
     from: 'Du %{date}',
     to: 'Au %{date}',
     apply: 'Afficher ces dates',
-    rangeReversed: 'La date de début suit la date de fin.',
+    rangeReversed: 'La date de début doit précéder la date de fin.',
     rangeTooLong: 'Choisissez une période d’au plus %{max} ans.',
     timeZone: 'Les jours suivent le fuseau horaire du projet (%{city}).',
   },
   transit: {
     count: {
       one: '%{count} en route, depuis %{duration}',
-      other: '%{count} en route, jusqu’à %{duration}',
+      other: '%{count} en route, le plus ancien depuis %{duration}',
     },
-    many: 'Plus de %{count} en route, jusqu’à %{duration}',
+    many: 'Plus de %{count} en route, le plus ancien depuis %{duration}',
   },
   status: {
     title: 'Unités par état',

@@ -8,10 +8,10 @@ export default {
   warningCount: { one: '1 avertissement', other: '%{count} avertissements' },
   emptyTitle: 'Aucune saisie pour le moment',
   emptyMessage:
-    'Les chargements enregistrés apparaissent ici. Ils partent tout seuls dès que vous avez du réseau.',
+    'Les chargements enregistrés apparaissent ici. Ils sont envoyés dès que vous avez du réseau.',
   emptyAction: 'Saisir un chargement',
   emptyFilter: {
-    pending: 'Rien n’attend l’envoi',
+    pending: 'Aucune saisie en attente',
     sent: 'Aucun envoi depuis 30 jours',
     failed: 'Aucun échec',
   },
@@ -37,15 +37,15 @@ export default {
     upToDate: 'Tout est à jour',
   },
   item: {
-    pending: 'Enregistrée sur ce téléphone. Elle part dès qu’il y a du réseau.',
-    location: 'Lieu',
+    pending: 'Enregistrée sur ce téléphone. Elle sera envoyée dès qu’il y a du réseau.',
+    location: 'Site',
     time: 'Heure',
     gps: 'GPS',
     position: '%{lat} ; %{lng}',
     accuracy: 'Précision',
-    noPosition: 'Non enregistré',
+    noPosition: 'Aucune position',
     showUnit: 'Historique de l’unité',
-    showTicket: 'Bon du chauffeur',
+    showTicket: 'Bon de transport',
     edit: 'Modifier et renvoyer',
     serverReason: 'Réponse du serveur : %{reason}',
     advice: {

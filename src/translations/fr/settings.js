@@ -17,7 +17,7 @@ export default {
   signOut: 'Se déconnecter',
   signOutTitle: 'Se déconnecter ?',
   signOutMessage:
-    'Vos saisies envoyées restent sur le serveur. Vos données sur ce téléphone sont effacées, y compris les formulaires en attente, et il faudra Internet pour vous reconnecter.',
+    'Vos saisies envoyées restent sur le serveur. Vos données sur ce téléphone sont effacées, y compris les fiches en suspens, et il faudra Internet pour vous reconnecter.',
   signOutUnsent: {
     one: '1 saisie n’a pas été envoyée',
     other: '%{count} saisies n’ont pas été envoyées',

@@ -1,7 +1,7 @@
 export default {
   removedLocation: 'Lieu supprimé',
   removedType: 'Type supprimé',
-  route: '%{origin} vers %{destination}',
+  route: 'De %{origin} à %{destination}',
   gpsAccuracy: 'GPS ±%{accuracy}',
   map: {
     north: 'N',

@@ -198,7 +198,7 @@ describe('speed of entry', () => {
     const bin = { ...unitTypes.truckload, id: txTypes.dispose.id, name: 'Bin' };
     const { store } = await openCapture({ changes: { unitTypes: [unitTypes.truckload, bin] } });
     await fillNetWeight('Weigh', 'TL-10001');
-    await pressButton('Kind of unit');
+    await pressButton('Unit type');
     await chooseOption('Bin');
     await saveForm();
 

@@ -84,7 +84,7 @@ test('the torch can be switched on', async () => {
 test('a captured photo is scanned and leaves no temporary file', async () => {
   const { device } = await openScanner();
   device.camera.picture = createPicture(['TL-10001']);
-  await pressButton('Scan from a photo');
+  await pressButton('Take a photo');
 
   expect(await screen.findByDisplayValue('TL-10001')).toBeOnTheScreen();
   expect(device.temporaryFiles.size).toBe(0);
@@ -93,14 +93,14 @@ test('a captured photo is scanned and leaves no temporary file', async () => {
 test('a saved photo is scanned', async () => {
   const { device } = await openScanner();
   device.savedPicture = createPicture(['TL-10001']);
-  await pressButton('Saved photo');
+  await pressButton('Choose a photo');
 
   expect(await screen.findByDisplayValue('TL-10001')).toBeOnTheScreen();
 });
 
 test('a photo without a code says so', async () => {
   await openScanner();
-  await pressButton('Scan from a photo');
+  await pressButton('Take a photo');
 
   expect(await screen.findByText(/No code found in that photo/)).toBeOnTheScreen();
 });

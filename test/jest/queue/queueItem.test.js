@@ -43,7 +43,7 @@ test('an item saved without a fix shows its warning', async () => {
 test('a dispatch opens its ticket', async () => {
   await openLoadOut();
 
-  await pressButton('Driver’s ticket');
+  await pressButton('Hand-over ticket');
 
   expect(await screen.findByLabelText('QR code of the ticket for TL-10001')).toBeOnTheScreen();
 });

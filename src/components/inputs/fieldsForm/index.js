@@ -87,6 +87,7 @@ const FieldsForm = ({
           error={getErrorText(errors[key])}
           textProps={{
             ref: getInputRef(`fields.${key}`),
+            placeholder: field.required ? undefined : t('capture.fields.optional'),
             suffix: isQuantity && getUnitSymbol(quantityUnit),
             returnKeyType: nextField ? 'next' : 'done',
             submitBehavior: nextField ? 'submit' : 'blurAndSubmit',
