@@ -4,7 +4,12 @@ import { buildChain, buildLoadOutStep, buildWeights } from '../../dev/demo/trans
 import { recordLoadOut } from '../playwright/capture.mjs';
 import { expect, test } from '../playwright/fixtures.mjs';
 import { openTab } from '../playwright/queue.mjs';
-import { getAnomalyRow, openUnit, searchUnits } from '../playwright/review.mjs';
+import {
+  chooseAnomalyStatus,
+  getAnomalyRow,
+  openUnit,
+  searchUnits,
+} from '../playwright/review.mjs';
 
 const { northPit, ridgeLandfill } = locations;
 const OPERATOR = { username: 'm.roy@canal', location: northPit };
@@ -55,6 +60,8 @@ test('acceptance check 10: resolving needs a comment', async ({ openPhone, serve
   await page.getByRole('textbox', { name: 'Comment' }).fill('Metal roof over the scale.');
   await page.getByRole('button', { name: 'Resolve' }).click();
 
+  await chooseAnomalyStatus(page, 'Resolved');
+  await getAnomalyRow(page, 'TL-33002').click();
   await expect(page.getByText('Warning · Resolved')).toBeVisible();
   await expect(page.getByText('Resolved by Ana Silva')).toBeVisible();
 });

@@ -36,6 +36,16 @@ export const goBack = async (page, screenCount = 1) => {
 };
 
 /**
+ * Filters the anomaly list by a status.
+ * @param {import('@playwright/test').Page} page
+ * @param {string} name
+ */
+export const chooseAnomalyStatus = async (page, name) => {
+  await page.getByRole('button', { name: /^Status/ }).click();
+  await page.getByRole('radio', { name }).click();
+};
+
+/**
  * Locates the row of a unit's anomaly.
  * @param {import('@playwright/test').Page} page
  * @param {string} unitId

@@ -2,7 +2,7 @@ import { locations } from '../../dev/demo/soilProject.mjs';
 import { buildChain, buildLoadOutStep } from '../../dev/demo/transactions.mjs';
 import { expect, test } from '../playwright/fixtures.mjs';
 import { openTab } from '../playwright/queue.mjs';
-import { getAnomalyRow, goBack } from '../playwright/review.mjs';
+import { chooseAnomalyStatus, getAnomalyRow, goBack } from '../playwright/review.mjs';
 import { savePhoneScreenshots } from '../playwright/screenshots.mjs';
 import { SERVER_STATES } from './serverStates.mjs';
 
@@ -86,6 +86,8 @@ test('resolved anomaly', async ({ openPhone, server }) => {
   await openAnomaly(page, 'TL-33902');
   await page.getByRole('textbox', { name: 'Comment' }).fill('The scale house has a metal roof.');
   await page.getByRole('button', { name: 'Resolve' }).click();
+  await chooseAnomalyStatus(page, 'Resolved');
+  await openAnomaly(page, 'TL-33902');
   await expect(page.getByText('Resolved by Ana Silva')).toBeVisible();
   await savePhoneScreenshots(page, 'anomaly-resolved');
 });

@@ -1,17 +1,26 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { countCharacters, MAX_TEXT_LENGTH } from '../../domain';
 import { useTranslation } from '../../translations';
 
 /**
- * Holds the comment that acknowledges or resolves anomalies. A failed request keeps it.
+ * Holds the comment that acknowledges or resolves anomalies. A failed request keeps it, and a
+ * resolution closes the screen.
  * @param {(review: { status: 'acknowledged' | 'resolved', comment: string }) => Promise<void>} sendReview
  */
 export const useReviewForm = (sendReview) => {
   const { t, translateError } = useTranslation();
+  const navigation = useNavigation();
   const inputRef = useRef(null);
   const [comment, setComment] = useState('');
   const [errorText, setErrorText] = useState(null);
   const [pendingStatus, setPendingStatus] = useState(null);
+  const [isResolved, setIsResolved] = useState(false);
+
+  // In an effect, because the discard guard must first see the cleared comment.
+  useEffect(() => {
+    if (isResolved && navigation.isFocused()) navigation.goBack();
+  }, [isResolved, navigation]);
 
   const validateComment = (status) => {
     if (comment.trim() === '') return t(`anomalies.review.commentRequired.${status}`);
@@ -29,6 +38,7 @@ export const useReviewForm = (sendReview) => {
     try {
       await sendReview({ status, comment: comment.trim() });
       setComment('');
+      setIsResolved(status === 'resolved');
     } catch (error) {
       setErrorText(t('anomalies.review.failed', { cause: translateError(error) }));
       inputRef.current?.focus();

@@ -46,7 +46,7 @@ describe('review', () => {
 
     await typeText('Comment', 'Weighed at the public scale.');
     await pressButton('Resolve');
-    expect(await screen.findByText('Warning · Resolved')).toBeOnTheScreen();
+    expect(await screen.findByText('Anomaly resolved')).toBeOnTheScreen();
     expect(anomaly).toMatchObject({ status: 'resolved', comment: 'Weighed at the public scale.' });
   });
 
@@ -111,13 +111,11 @@ describe('review', () => {
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Half a thought');
   });
 
-  test('the list drops a resolved anomaly', async () => {
+  test('Resolve returns to the list, which drops the anomaly', async () => {
     await openAnomaly();
     await typeText('Comment', 'Weighed at the public scale.');
-    await pressButton('Resolve');
-    await screen.findByText('Warning · Resolved');
 
-    await pressButton('Back');
+    await pressButton('Resolve');
 
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   });
