@@ -24,11 +24,9 @@ test('dashboard', async ({ openPhone }) => {
   await scrollToEnd(page);
   await savePhoneScreenshots(page, 'dashboard-end');
 
-  await page
-    .getByRole('button', { name: /: \d+$/ })
-    .nth(9)
-    .click();
-  await page.getByRole('button', { name: /^Disposed, / }).click();
+  await page.getByRole('slider', { name: 'Transactions a day' }).click();
+  await expect(page.getByText(/\d: \d+$/)).toBeVisible();
+  await page.getByRole('button', { name: /Disposed \d/ }).click();
   await setControls({ isOnline: false });
   await savePhoneScreenshots(page, 'dashboard-stale-selected');
 });

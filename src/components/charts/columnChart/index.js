@@ -1,10 +1,9 @@
 import { scaleBand, scaleLinear } from 'd3-scale';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { useStyles, useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
-import Touchable from '../../buttons/touchable';
 import createStyles from './styles';
 
 const CHART_HEIGHT = 128;
@@ -14,6 +13,7 @@ const TICK_COUNT = 3;
 const DIGIT_WIDTH = 8;
 const AXIS_GAP = 8;
 const MAX_COLUMN_WIDTH = 36;
+const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 // The first, middle and last column are named on the axis.
 const listAxisLabels = (columns, xScale) => {
@@ -29,12 +29,52 @@ const listAxisLabels = (columns, xScale) => {
   ];
 };
 
+// A column is too narrow to be a control of its own, so together they are one slider.
+const ColumnSlider = ({ label, columns, selectedId, style, onSelect }) => {
+  const styles = useStyles(createStyles);
+  const index = Math.max(
+    0,
+    columns.findIndex(({ id }) => id === selectedId),
+  );
+
+  const selectAdjacentColumn = ({ nativeEvent: { actionName } }) => {
+    const column = columns[index + (actionName === 'increment' ? 1 : -1)];
+    if (column) onSelect(column.id);
+  };
+
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityActions={SLIDER_ACTIONS}
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={columns.length - 1}
+      aria-valuenow={index}
+      aria-valuetext={columns[index].description}
+      style={style}
+      onAccessibilityAction={selectAdjacentColumn}
+    >
+      {columns.map(({ id }) => (
+        <Pressable
+          aria-hidden
+          key={id}
+          accessible={false}
+          tabIndex={-1}
+          style={styles.target}
+          onPress={() => onSelect(id === selectedId ? null : id)}
+        />
+      ))}
+    </View>
+  );
+};
+
 /**
- * Counts over time. Each column is a button whose `description` is its text equivalent.
+ * Counts over time. A tap selects a column, and a screen reader steps through each `description`.
  * @param {{ columns: { id: string, label: string, description: string, value: number }[],
- *   selectedId: string | null, onSelect: (id: string | null) => void }} props
+ *   label: string, selectedId: string | null, onSelect: (id: string | null) => void }} props
  */
-const ColumnChart = ({ columns, selectedId, onSelect }) => {
+const ColumnChart = ({ label, columns, selectedId, onSelect }) => {
   const styles = useStyles(createStyles);
   const { colors, fonts, typography, opacities } = useTheme();
   const { formatNumber } = useTranslation();
@@ -84,16 +124,13 @@ const ColumnChart = ({ columns, selectedId, onSelect }) => {
           ))}
         </Svg>
       </View>
-      <View style={[styles.targets, { left: plotLeft }]}>
-        {columns.map(({ id, description }) => (
-          <Touchable
-            key={id}
-            aria-label={description}
-            style={styles.target}
-            onPress={() => onSelect(id === selectedId ? null : id)}
-          />
-        ))}
-      </View>
+      <ColumnSlider
+        label={label}
+        columns={columns}
+        selectedId={selectedId}
+        style={[styles.targets, { left: plotLeft }]}
+        onSelect={onSelect}
+      />
     </View>
   );
 };

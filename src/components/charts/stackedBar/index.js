@@ -33,47 +33,33 @@ const layOutSegments = (segments, total, width) => {
 };
 
 /**
- * The shares of a total, with a legend that gives each value. A tap on a share adds its percentage.
+ * The shares of a total, with a legend that gives each value. A tap adds the percentages.
  * @param {{ segments: { id: string, label: string, value: number }[] }} props
  */
 const StackedBar = ({ segments }) => {
   const styles = useStyles(createStyles);
-  const { colors, opacities } = useTheme();
+  const { colors } = useTheme();
   const { formatNumber, formatPercent } = useTranslation();
   const { width, onLayout } = useLayoutWidth();
-  const [selectedId, setSelectedId] = useState(null);
+  const [showsPercent, setShowsPercent] = useState(false);
   const total = segments.reduce((sum, { value }) => sum + value, 0);
   const bars = layOutSegments(segments, total, width);
-  const selectedBar = bars.find(({ id }) => id === selectedId);
   const formatShare = (value) => `${formatNumber(value)} (${formatPercent((100 * value) / total)})`;
 
   return (
-    <View>
-      <View style={styles.plot} onLayout={onLayout}>
-        <View aria-hidden style={styles.bar}>
-          <Svg width={width} height={BAR_HEIGHT}>
-            {bars.map((bar, index) => (
-              <Rect
-                key={bar.id}
-                x={bar.x}
-                width={bar.width - (index < bars.length - 1 ? SEGMENT_GAP : 0)}
-                height={BAR_HEIGHT}
-                fill={colors[bar.color]}
-                opacity={selectedBar && bar !== selectedBar ? opacities.disabled : 1}
-              />
-            ))}
-          </Svg>
-        </View>
-        <View style={styles.targets}>
-          {bars.map((bar) => (
-            <Touchable
+    <Touchable style={styles.chart} onPress={() => setShowsPercent(!showsPercent)}>
+      <View aria-hidden style={styles.bar} onLayout={onLayout}>
+        <Svg width={width} height={BAR_HEIGHT}>
+          {bars.map((bar, index) => (
+            <Rect
               key={bar.id}
-              aria-label={`${bar.label}, ${formatShare(bar.value)}`}
-              style={{ width: bar.width }}
-              onPress={() => setSelectedId(bar === selectedBar ? null : bar.id)}
+              x={bar.x}
+              width={bar.width - (index < bars.length - 1 ? SEGMENT_GAP : 0)}
+              height={BAR_HEIGHT}
+              fill={colors[bar.color]}
             />
           ))}
-        </View>
+        </Svg>
       </View>
       <View style={styles.legend}>
         {bars.map((bar) => (
@@ -82,13 +68,13 @@ const StackedBar = ({ segments }) => {
             <AppText variant="caption" style={styles.entryText}>
               {`${bar.label} `}
               <AppText variant="captionStrong">
-                {bar === selectedBar ? formatShare(bar.value) : formatNumber(bar.value)}
+                {showsPercent ? formatShare(bar.value) : formatNumber(bar.value)}
               </AppText>
             </AppText>
           </View>
         ))}
       </View>
-    </View>
+    </Touchable>
   );
 };
 

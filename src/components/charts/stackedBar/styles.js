@@ -2,20 +2,8 @@ import { StyleSheet } from 'react-native';
 
 export default (theme) =>
   StyleSheet.create({
-    plot: {
-      justifyContent: 'center',
-      height: theme.sizes.touchTarget,
-      marginTop: -theme.spacing(3),
-      marginBottom: -theme.spacing(1),
-    },
+    chart: { gap: theme.spacing(3), minHeight: theme.sizes.touchTarget },
     bar: { overflow: 'hidden', borderRadius: theme.radii.pill },
-    targets: {
-      position: 'absolute',
-      width: '100%',
-      height: '100%',
-      flexDirection: 'row',
-      overflow: 'hidden',
-    },
     legend: {
       flexDirection: 'row',
       flexWrap: 'wrap',

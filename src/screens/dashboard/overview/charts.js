@@ -62,13 +62,15 @@ export const ActivityChart = ({ counts, range }) => {
     return { id: key, label, description, value: count };
   });
   const selectedColumn = findById(columns, selectedId);
+  const title = t(`dashboard.activity.${period}`);
 
   return (
     <ChartCard
-      title={t(`dashboard.activity.${period}`)}
+      title={title}
       summary={selectedColumn?.description ?? formatNumber(sumValues(columns))}
     >
       <ColumnChart
+        label={title}
         columns={columns}
         selectedId={selectedColumn?.id ?? null}
         onSelect={setSelectedId}
