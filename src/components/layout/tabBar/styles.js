@@ -26,7 +26,8 @@ export default (theme) =>
     badge: {
       position: 'absolute',
       top: -theme.spacing(1),
-      right: theme.spacing(1),
+      // A longer count grows away from the icon.
+      left: '60%',
       alignItems: 'center',
       minWidth: theme.spacing(4.5),
       paddingHorizontal: theme.spacing(1),

@@ -101,13 +101,14 @@ const QueueScreen = () => {
           />
         </Header>
       }
-      footer={!controller.isQueueEmpty && !controller.query && <SyncPanel />}
+      footer={!controller.isQueueEmpty && !unitIdQuery && <SyncPanel />}
     >
       {items.length === 0 ? (
         <EmptyQueue controller={controller} />
       ) : (
         <FlashList
-          key={controller.filter}
+          // Another filter or search starts from the top of its results.
+          key={`${controller.filter}/${unitIdQuery}`}
           data={items}
           getItemType={getItemType}
           keyExtractor={getItemKey}
