@@ -9,7 +9,7 @@ import { launchApp, selectLaunchStatus, selectSettings, stopApp } from './src/re
 import { createStore } from './src/redux/store';
 import ErrorBoundary from './src/screens/startup/errorBoundary';
 import LaunchScreen from './src/screens/startup/launch';
-import { useTheme } from './src/themes';
+import { ThemeProvider, useTheme } from './src/themes';
 import { createTranslator, TranslationContext } from './src/translations';
 
 const Root = () => {
@@ -27,10 +27,11 @@ const Root = () => {
   return (
     <TranslationContext value={translator}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary>
-        {launchStatus === 'ready' ? <RootNavigator /> : <LaunchScreen status={launchStatus} />}
-      </ErrorBoundary>
-      <ToastHost />
+      <ToastHost>
+        <ErrorBoundary>
+          {launchStatus === 'ready' ? <RootNavigator /> : <LaunchScreen status={launchStatus} />}
+        </ErrorBoundary>
+      </ToastHost>
     </TranslationContext>
   );
 };
@@ -52,7 +53,9 @@ const App = ({ services }) => {
     <ServicesContext value={services}>
       <Provider store={store}>
         <SafeAreaProvider>
-          <Root />
+          <ThemeProvider>
+            <Root />
+          </ThemeProvider>
         </SafeAreaProvider>
       </Provider>
     </ServicesContext>

@@ -30,6 +30,11 @@ body,
   display: flex;
 }
 
+/* On a phone, an icon in a row does not shrink. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A phone draws neither scroll bars nor focus rings on text inputs. */
 * {
   scrollbar-width: none;

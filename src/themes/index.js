@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors } from './colors';
 import { fonts, typography } from './typography';
@@ -34,11 +35,24 @@ const styleCaches = new Map([
   [darkTheme, new WeakMap()],
 ]);
 
+const ThemeContext = createContext(lightTheme);
+
 /**
- * Returns the theme for the system's color scheme.
+ * Provides the theme of the system's color scheme. One subscription serves every component, so
+ * they all change in the same render.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+export const ThemeProvider = ({ children }) => (
+  <ThemeContext value={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+    {children}
+  </ThemeContext>
+);
+
+/**
+ * Returns the current theme.
  * @returns {Theme}
  */
-export const useTheme = () => (useColorScheme() === 'dark' ? darkTheme : lightTheme);
+export const useTheme = () => useContext(ThemeContext);
 
 /**
  * Returns the style sheet that `createStyles` builds from the current theme.

@@ -133,3 +133,24 @@ test('unreadable store', async ({ openPhone }) => {
   await expect(page.getByText('Your records cannot be opened')).toBeVisible();
   await savePhoneScreenshots(page, 'store-unreadable');
 });
+
+test('launch', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  // A read that never completes keeps the launch screen up.
+  await page.addInitScript(() => {
+    IDBFactory.prototype.open = () => new EventTarget();
+  });
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await savePhoneScreenshots(page, 'launch');
+});
+
+test('newer storage format', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await page.evaluate(() =>
+    window.device.storage.setMany({ device: JSON.stringify({ formatVersion: 999 }) }),
+  );
+  await page.reload();
+  await expect(page.getByText('Update Lodeline to continue')).toBeVisible();
+  await savePhoneScreenshots(page, 'store-newer-format');
+});

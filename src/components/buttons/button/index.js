@@ -12,10 +12,11 @@ const LABEL_COLORS = {
 };
 
 /**
- * A labelled action. It ignores presses while `isLoading`.
+ * A labelled action. It ignores presses while `isLoading`. With `isIconOnly`, only screen readers
+ * get the label.
  * @param {{ label: string, onPress: () => void, variant?: keyof typeof LABEL_COLORS,
  *   icon?: import('react').ElementType, isDisabled?: boolean, isLoading?: boolean,
- *   style?: object }} props
+ *   isIconOnly?: boolean, style?: object }} props
  */
 const Button = ({
   label,
@@ -23,6 +24,7 @@ const Button = ({
   icon: Icon,
   isDisabled = false,
   isLoading = false,
+  isIconOnly = false,
   style,
   ...touchableProps
 }) => {
@@ -31,6 +33,7 @@ const Button = ({
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
+      aria-label={isIconOnly ? label : undefined}
       aria-busy={isLoading}
       isDisabled={isDisabled}
       disabled={isDisabled || isLoading}
@@ -39,13 +42,15 @@ const Button = ({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && Icon && <Icon size={20} color={colors[color]} />}
-      <AppText
-        variant={variant === 'text' ? 'label' : 'heading'}
-        color={color}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText
+          variant={variant === 'text' ? 'label' : 'heading'}
+          color={color}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 };

@@ -12,7 +12,11 @@ export default (theme) =>
       paddingVertical: theme.spacing(2),
       borderRadius: theme.radii.control,
     },
-    primary: { backgroundColor: theme.colors.primary },
+    primary: {
+      borderWidth: 1.5,
+      borderColor: theme.colors.primary,
+      backgroundColor: theme.colors.primary,
+    },
     secondary: { borderWidth: 1.5, borderColor: theme.colors.primary },
     danger: { borderWidth: 1.5, borderColor: theme.colors.danger },
     text: { minHeight: theme.sizes.touchTarget, paddingHorizontal: theme.spacing(2) },

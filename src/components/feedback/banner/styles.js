@@ -16,6 +16,7 @@ export default (theme) =>
       alignSelf: 'flex-start',
       justifyContent: 'center',
       minHeight: theme.sizes.touchTarget,
+      paddingVertical: theme.spacing(3),
       marginTop: -theme.spacing(1.5),
       marginBottom: -theme.spacing(3),
     },

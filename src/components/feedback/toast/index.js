@@ -1,13 +1,12 @@
+import { useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles, useTheme } from '../../../themes';
 import Banner from '../banner';
 import createStyles from './styles';
+import { ToastAnchorContext } from './useToastAnchor';
 
 const VISIBILITY_MS = { info: 3000, neutral: 3000, success: 3000, warning: 6000, danger: 6000 };
-// Clears the tab bar and the tallest action bar, so that a toast never covers Save.
-const BOTTOM_OFFSET = 184;
 
 const ToastBody = ({ tone, title, message }) => {
   const styles = useStyles(createStyles);
@@ -37,16 +36,28 @@ export const showToast = ({ tone, title, message }) => {
   AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
 };
 
-/** Displays the messages of `showToast`. Render it once, after the navigator. */
-const ToastHost = () => {
-  const insets = useSafeAreaInsets();
+/**
+ * Displays the messages of `showToast` over `children`, at the bottom of the focused screen's
+ * content. A toast thus covers neither the action bar, the tab bar nor the keyboard.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+const ToastHost = ({ children }) => {
+  const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
+  const [contentBottom, setContentBottom] = useState('100%');
   return (
-    <Toast
-      config={config}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <ToastAnchorContext value={setContentBottom}>
+      {children}
+      <View style={[styles.area, { height: contentBottom }]}>
+        <Toast
+          config={config}
+          type="message"
+          position="bottom"
+          bottomOffset={spacing(3)}
+          avoidKeyboard={false}
+        />
+      </View>
+    </ToastAnchorContext>
   );
 };
 

@@ -29,6 +29,7 @@ const HeldForms = ({ forms, locationId, onResume }) => {
     return {
       value: form.id,
       label: form.unitId || t('capture.hold.noUnitId'),
+      isUnitId: form.unitId !== '',
       description: details.filter(Boolean).join(' · '),
       icon: getTransactionIcon(txType),
     };

@@ -1,6 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
+import { useTheme } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import IconButton from '../../buttons/iconButton';
 import SignOutSheet from '../../modals/signOutSheet';
@@ -13,6 +14,7 @@ import Header from '../header';
  */
 const ChoiceHeader = (props) => {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0].key === route.key);
@@ -27,6 +29,7 @@ const ChoiceHeader = (props) => {
           <IconButton
             icon={LogOut}
             label={t('settings.signOut')}
+            style={{ marginRight: -spacing(3) }}
             onPress={() => setIsSigningOut(true)}
           />
         }

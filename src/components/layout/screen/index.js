@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../../themes';
+import { useToastAnchor } from '../../feedback/toast/useToastAnchor';
 import createStyles from './styles';
 
 /**
@@ -24,6 +25,7 @@ const Screen = ({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const anchorToasts = useToastAnchor();
 
   return (
     <View style={[styles.screen, { paddingBottom: isAboveTabBar ? 0 : insets.bottom }]}>
@@ -36,11 +38,14 @@ const Screen = ({
             keyboardShouldPersistTaps="handled"
             style={styles.fill}
             contentContainerStyle={[styles.content, isPadded && styles.padded]}
+            onLayout={anchorToasts}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill} onLayout={anchorToasts}>
+            {children}
+          </View>
         )}
         {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
       </KeyboardAvoidingView>

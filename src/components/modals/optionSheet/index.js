@@ -10,7 +10,8 @@ import AppText from '../../text/appText';
 import BottomSheet from '../bottomSheet';
 import createStyles from './styles';
 
-/** @typedef {{ value: unknown, label: string, description?: string, icon?: import('react').ElementType }} Option */
+/** @typedef {{ value: unknown, label: string, isUnitId?: boolean, description?: string,
+ *   icon?: import('react').ElementType }} Option */
 
 export const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
@@ -51,6 +52,7 @@ const OptionList = ({ options, selectedValue, onSelect }) => {
             aria-checked={item.value === selectedValue}
             icon={item.icon}
             title={item.label}
+            isTitleUnitId={item.isUnitId}
             subtitle={item.description}
             trailing={item.value === selectedValue && <Check size={22} color={colors.primary} />}
             onPress={() => onSelect(item.value)}

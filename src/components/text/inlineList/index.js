@@ -5,18 +5,25 @@ import createStyles from './styles';
 
 /**
  * Short facts separated by dots. A line breaks between two facts, and inside one only if it must.
+ * Each fact follows its dot, and the dot that starts a line is clipped.
  * @param {{ parts: (string | false | null | undefined)[] }} props Empty parts are left out.
  */
 const InlineList = ({ parts }) => {
   const styles = useStyles(createStyles);
-  const texts = parts.filter(Boolean);
   return (
-    <View style={styles.list}>
-      {texts.map((text, index) => (
-        <AppText key={text} variant="caption" color="mutedText" style={styles.part}>
-          {index < texts.length - 1 ? `${text}\u00A0·` : text}
-        </AppText>
-      ))}
+    <View style={styles.clip}>
+      <View style={styles.list}>
+        {parts.filter(Boolean).map((text) => (
+          <View key={text} style={styles.part}>
+            <View style={styles.separator}>
+              <View style={styles.dot} />
+            </View>
+            <AppText variant="caption" color="mutedText" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </View>
   );
 };

@@ -4,6 +4,7 @@ import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Layers from 'lucide-react-native/icons/layers';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
@@ -21,6 +22,9 @@ import { useStoredForm } from '../../../hooks/useStoredForm';
 import { selectLocation, selectProject } from '../../../redux';
 import { useTranslation } from '../../../translations';
 import { useCapture } from './controller';
+
+// Below this width in unscaled points, a labelled Batch button would take a line from the form.
+const MIN_WIDTH_FOR_BATCH_LABEL = 300;
 
 // "Load out" reads "Save load out", but an acronym keeps its capitals.
 const toMidSentenceCase = (name) =>
@@ -46,6 +50,7 @@ const LocationHeader = ({ location, children }) => {
 const CaptureForm = ({ formState }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
   const capture = useCapture(formState);
   const { editor, ticketDispatch, batchRowCount } = capture;
   const { txType, location, submission } = editor;
@@ -106,6 +111,7 @@ const CaptureForm = ({ formState }) => {
                 ? t('capture.batchWithCount', { count: batchRowCount })
                 : t('capture.batch')
             }
+            isIconOnly={width / fontScale < MIN_WIDTH_FOR_BATCH_LABEL}
             isDisabled={submission.isBusy}
             onPress={() => navigation.navigate(ROUTES.BATCH_CAPTURE, { txTypeId: txType.id })}
           />

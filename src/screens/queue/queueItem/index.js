@@ -64,6 +64,7 @@ const QueueItem = ({ row, onBack }) => {
           subtitle={txType?.name}
           title={row.unitId ?? t('queue.unknownUnit')}
           isTitleUnitId={row.unitId !== null}
+          isRightWrappable
           right={<SyncBadge syncState={row.syncState} syncError={row.syncError} />}
           onBack={onBack}
         />

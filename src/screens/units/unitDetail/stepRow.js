@@ -19,17 +19,13 @@ import { useStepText } from './useStepText';
 const StepSummary = ({ transaction: { syncState, syncError, isVoided, isLateEntry }, text }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
+  const isUnsent = Boolean(syncState) && syncState !== 'sent';
   return (
     <View style={styles.summaryTexts}>
       <View style={styles.titleLine}>
         <AppText variant="label" style={[styles.title, isVoided && styles.struck]}>
           {text.title}
         </AppText>
-        {syncState && syncState !== 'sent' && (
-          <SyncBadge syncState={syncState} syncError={syncError} />
-        )}
-        {isVoided && <Badge tone="neutral" icon={CircleSlash} label={t('units.step.voided')} />}
-        {isLateEntry && <Badge tone="neutral" icon={FileClock} label={t('units.step.lateEntry')} />}
         <View style={styles.quantities}>
           {text.originalQuantityText && (
             <AppText
@@ -48,6 +44,15 @@ const StepSummary = ({ transaction: { syncState, syncError, isVoided, isLateEntr
           )}
         </View>
       </View>
+      {(isUnsent || isVoided || isLateEntry) && (
+        <View style={styles.badges}>
+          {isUnsent && <SyncBadge syncState={syncState} syncError={syncError} />}
+          {isVoided && <Badge tone="neutral" icon={CircleSlash} label={t('units.step.voided')} />}
+          {isLateEntry && (
+            <Badge tone="neutral" icon={FileClock} label={t('units.step.lateEntry')} />
+          )}
+        </View>
+      )}
       <InlineList parts={[text.locationName, text.time, text.authorName]} />
       <View style={styles.entries}>
         {text.entries.map(({ key, label, value }) => (

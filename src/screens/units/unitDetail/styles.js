@@ -52,6 +52,7 @@ export default (theme) =>
       columnGap: theme.spacing(2),
     },
     title: { maxWidth: '100%' },
+    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing(1) },
     quantities: {
       flexDirection: 'row',
       flexWrap: 'wrap',
