@@ -10,8 +10,10 @@ import AppText from '../../text/appText';
 import BottomSheet from '../bottomSheet';
 import createStyles from './styles';
 
-/** @typedef {{ value: unknown, label: string, isUnitId?: boolean, description?: string,
- *   icon?: import('react').ElementType }} Option */
+/**
+ * @typedef {{ value: unknown, label: string, isUnitId?: boolean, description?: string,
+ *   icon?: import('react').ElementType }} Option
+ */
 
 export const MAX_OPTIONS_WITHOUT_SEARCH = 12;
 
