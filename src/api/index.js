@@ -13,8 +13,8 @@ import { createResponseError, readJsonResponse } from './responses';
  */
 
 const REQUEST_TIMEOUT_MS = 30_000;
-// Allows a 500 KB photo on a 2G link.
-const PHOTO_TIMEOUT_MS = 120_000;
+// Allows 500 KB on a 2G link. A request that always timed out would block every later sync.
+const BULK_TIMEOUT_MS = 120_000;
 
 const throwOffline = (cause) => {
   throw new AppError('offline', { cause });
@@ -51,7 +51,7 @@ export const createApi = ({ getBaseUrl, getToken, uploadFile, clock }) => {
   });
 
   const sendRequest = async (operation, parameters, { timeoutMs } = {}) => {
-    const { method, member, contentType } = operation;
+    const { method, member, contentType, isBulk } = operation;
     const { path, otherParameters } = fillPath(operation.path, parameters);
     const response = await axios
       .request({
@@ -59,7 +59,7 @@ export const createApi = ({ getBaseUrl, getToken, uploadFile, clock }) => {
         url: getBaseUrl() + path,
         [method === 'POST' || method === 'PATCH' ? 'data' : 'params']: otherParameters,
         headers: buildHeaders(),
-        timeout: timeoutMs ?? (contentType ? PHOTO_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
+        timeout: timeoutMs ?? (isBulk ? BULK_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
         responseType: contentType ? 'arraybuffer' : 'text',
         validateStatus: null,
       })
@@ -69,7 +69,7 @@ export const createApi = ({ getBaseUrl, getToken, uploadFile, clock }) => {
       : readJsonResponse({ status: response.status, bodyText: response.data }, member);
   };
 
-  const uploadPhoto = async ({ jpegBase64, ...fields }, { timeoutMs = PHOTO_TIMEOUT_MS } = {}) => {
+  const uploadPhoto = async ({ jpegBase64, ...fields }, { timeoutMs = BULK_TIMEOUT_MS } = {}) => {
     // The uploader's own timeout restarts with every packet, so it sets no total limit.
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), timeoutMs);

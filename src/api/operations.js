@@ -5,6 +5,7 @@
  * @property {string} [member] A member that every JSON response has. It tells the server's
  *   response from that of a captive portal. Without it, the response has no body.
  * @property {RegExp} [contentType] Set if the response is a file.
+ * @property {boolean} [isBulk] Set if a body can have hundreds of kilobytes.
  */
 
 /**
@@ -17,9 +18,14 @@ export const OPERATIONS = {
   logout: { method: 'POST', path: '/auth/logout' },
   getConfig: { method: 'GET', path: '/config', member: 'uploadToken' },
   getConfigVersion: { method: 'GET', path: '/config-versions/{version}', member: 'txTypes' },
-  getPhoto: { method: 'GET', path: '/photos/{id}', contentType: /^image\// },
+  getPhoto: { method: 'GET', path: '/photos/{id}', contentType: /^image\//, isBulk: true },
   postTransaction: { method: 'POST', path: '/transactions', member: 'anomalies' },
-  postTransactionBatch: { method: 'POST', path: '/transactions/batch', member: 'results' },
+  postTransactionBatch: {
+    method: 'POST',
+    path: '/transactions/batch',
+    member: 'results',
+    isBulk: true,
+  },
   findMissingTransactions: { method: 'POST', path: '/transactions/missing', member: 'missingIds' },
   // The body has an `id` of its own, so the path parameter has another name here.
   postCorrection: {
@@ -31,7 +37,7 @@ export const OPERATIONS = {
   getUnit: { method: 'GET', path: '/units/{id}', member: 'unitTypeId' },
   getUnitChain: { method: 'GET', path: '/units/{id}/chain', member: 'transactions' },
   getUnitOrigins: { method: 'GET', path: '/units/{id}/origins', member: 'origins' },
-  listUnitStatuses: { method: 'GET', path: '/unit-statuses', member: 'hasMore' },
+  listUnitStatuses: { method: 'GET', path: '/unit-statuses', member: 'hasMore', isBulk: true },
   listUnitsInTransit: { method: 'GET', path: '/units-in-transit', member: 'items' },
   listAnomalies: { method: 'GET', path: '/anomalies', member: 'items' },
   countAnomalies: { method: 'GET', path: '/anomalies/count', member: 'openCount' },

@@ -10,6 +10,12 @@ import { launchSignedInPhone } from './data/testPhone';
 // The default of one second is too short for a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
 
+// The app runs on real timers, so drafts, syncs and transitions also complete between a test's end
+// and its cleanup. Testing Library still sets this flag for the duration of each `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 /** Returns the Redux store of the rendered app. */
 export const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { selectQueueCounts, syncNow } from '../../../src/redux';
-import { openTab, pressButton, typeText } from '../renderApp';
+import { chooseLocation, selectQueueCounts, syncNow } from '../../../src/redux';
+import { createFakeApi, locations, otherConfiguration, txTypes, users } from '../../fakes/api';
+import { openTab, pressButton, renderSignedInApp, typeText } from '../renderApp';
 import { fillLoadOut, openCapture, readTransactions, saveForm } from './captureActions';
 
 const openFailedItem = async () => {
@@ -47,4 +48,27 @@ test('leaving with changes asks first, and the item stays as it was', async () =
 
   await waitFor(() => expect(screen.queryByDisplayValue('33')).not.toBeOnTheScreen());
   expect(await readTransactions(store)).toEqual([original]);
+});
+
+test('an item of another project is checked against the unit of its own project', async () => {
+  const server = createFakeApi();
+  const projectId = otherConfiguration.project.id;
+  const [membership] = users.operator.memberships;
+  server.updateUser(users.operator, { memberships: [membership, { ...membership, projectId }] });
+  server.setUnit({ id: 'TL-10001', status: 'in_transit' });
+  server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'net is not valid' });
+  const prepare = async (phone) => {
+    await phone.sync();
+    await phone.record(txTypes.receive, 'TL-10001');
+    await phone.sync();
+    await phone.dispatch(chooseLocation({ projectId, locationId: locations.landfill.id }));
+  };
+  await renderSignedInApp({ server, location: locations.landfill, isOnline: false, prepare });
+  await openTab('Queue');
+  await pressButton(/TL-10001/);
+  await pressButton(/^Edit/);
+
+  await pressButton('Save changes');
+
+  expect(await screen.findByRole('button', { name: /^TL-10001$/ })).toHaveTextContent(/Pending/);
 });

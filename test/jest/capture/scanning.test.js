@@ -98,6 +98,16 @@ test('a saved photo is scanned', async () => {
   expect(await screen.findByDisplayValue('TL-10001')).toBeOnTheScreen();
 });
 
+test('live frames are ignored while the photo picker is open', async () => {
+  const { device } = await openScanner();
+  jest.spyOn(device.services.images, 'pickImage').mockReturnValue(new Promise(() => {}));
+  await pressButton('Saved photo');
+
+  await act(async () => device.camera.scanCodes('TL-10001'));
+
+  expect(device.vibrationCount).toBe(0);
+});
+
 test('a photo without a code says so', async () => {
   await openScanner();
   await pressButton('Take a photo');

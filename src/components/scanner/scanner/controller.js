@@ -48,6 +48,8 @@ export const useScanner = ({ onScan, isCodeAccepted, isPaused }) => {
   };
 
   const handleFrame = (frameCodes) => {
+    // The camera runs behind iOS's photo picker, where a scan would close a modal that it covers.
+    if (isReadingPhoto) return;
     const codes = filterFrame(frameCodes);
     if (codes.length > 0 && !choices && !isPaused) handleCodes(codes);
   };
