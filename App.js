@@ -1,12 +1,12 @@
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import ToastHost from './src/components/feedback/toast';
 import { ServicesContext, useServices } from './src/context/services';
 import RootNavigator from './src/navigation/RootNavigator';
-import { launchApp, selectLaunchStatus, selectSettings, stopApp } from './src/redux';
-import { createStore } from './src/redux/store';
+import { selectLaunchStatus, selectSettings } from './src/redux';
+import { getSharedStore } from './src/redux/sharedStore';
 import ErrorBoundary from './src/screens/startup/errorBoundary';
 import LaunchScreen from './src/screens/startup/launch';
 import { ThemeProvider, useTheme } from './src/themes';
@@ -41,13 +41,8 @@ const Root = () => {
  * @param {{ services: import('./src/context/services').Services }} props
  */
 const App = ({ services }) => {
-  const [store] = useState(() => createStore(services));
-  useEffect(() => {
-    store.dispatch(launchApp());
-    return () => {
-      store.dispatch(stopApp());
-    };
-  }, [store]);
+  const { store, acquireStore } = getSharedStore(services);
+  useEffect(() => acquireStore(), [acquireStore]);
 
   return (
     <ServicesContext value={services}>
