@@ -54,9 +54,13 @@ func (v Values) GetSignature(key string) (Signature, bool) {
 
 // UnmarshalJSON decodes numbers as json.Number, so that they stay exact.
 func (v *Values) UnmarshalJSON(data []byte) error {
+	return decodeWithExactNumbers(data, (*map[string]any)(v))
+}
+
+func decodeWithExactNumbers(data []byte, destination any) error {
 	decoder := json.NewDecoder(bytes.NewReader(data))
 	decoder.UseNumber()
-	return decoder.Decode((*map[string]any)(v))
+	return decoder.Decode(destination)
 }
 
 // Value implements driver.Valuer. Nil values are stored as NULL.
@@ -70,9 +74,13 @@ func (v Values) Value() (driver.Value, error) {
 // Scan implements sql.Scanner.
 func (v *Values) Scan(source any) error {
 	*v = nil
-	// json.Unmarshal would pass over the text twice before it calls UnmarshalJSON.
-	if content, isText := source.([]byte); isText {
-		return v.UnmarshalJSON(content)
+	content, isText := source.([]byte)
+	if !isText {
+		return DecodeJSONColumn(source, v)
 	}
-	return DecodeJSONColumn(source, v)
+	// encoding/json fills an interface without reflection, which exports need for their speed.
+	var decoded any
+	err := decodeWithExactNumbers(content, &decoded)
+	*v, _ = decoded.(map[string]any)
+	return err
 }
