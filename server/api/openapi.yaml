@@ -987,6 +987,12 @@ components:
         destinationLocationId: { $ref: '#/components/schemas/OptionalId' }
         stockpileUnitId: { type: string, nullable: true }
         overrideReason: { type: string, nullable: true }
+        originalTransactionId:
+          description: >-
+            On an edit of a failed transaction, the id of its first version, also after several
+            edits. The server accepts one of an original and its author's edits, and answers the
+            others with `alreadyRecorded`.
+          allOf: [{ $ref: '#/components/schemas/OptionalId' }]
     TransactionBatch:
       type: object
       additionalProperties: false

@@ -35,9 +35,12 @@ CREATE TABLE transactions (
   is_late_entry BOOLEAN NOT NULL,
   is_voided BOOLEAN NOT NULL,
   content_hash BINARY(32) NOT NULL,
+  -- An edit holds the id of its original, and any other transaction its own id.
+  original_id BINARY(16) NOT NULL,
   -- Clustered by time, so that inserts append and a date range is one sequential scan.
   PRIMARY KEY (tenant_id, project_id, effective_at, id),
   UNIQUE KEY transactions_by_id (tenant_id, id),
+  UNIQUE KEY transactions_by_original (tenant_id, original_id, user_id),
   KEY transactions_by_unit (tenant_id, project_id, unit_id),
   KEY transactions_by_stockpile (tenant_id, project_id, stockpile_unit_id)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,6 +1,7 @@
 CREATE TABLE rejected_transactions (
   tenant_id BINARY(16) NOT NULL,
   id BINARY(16) NOT NULL,
+  original_id BINARY(16) NULL,
   project_id BINARY(16) NULL,
   unit_id VARCHAR(128) NOT NULL,
   user_id BINARY(16) NOT NULL,

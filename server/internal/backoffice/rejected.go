@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"strings"
 
+	"lodeline/internal/ingest"
 	"lodeline/internal/model"
 )
 
@@ -20,6 +21,7 @@ const (
 var rejectionStatusOptions = []option{
 	{Value: string(model.RejectionPending), Label: "To review"},
 	{Value: string(model.RejectionResubmitted), Label: "Resubmitted"},
+	{Value: string(model.RejectionSuperseded), Label: "Sent again"},
 	{Value: string(model.RejectionDismissed), Label: "Dismissed"},
 }
 
@@ -83,9 +85,10 @@ func (s *Server) getRejection(r *request) (model.RejectionDetail, error) {
 
 func (s *Server) buildRejectionPage(r *request, rejection model.RejectionDetail) page {
 	data := map[string]any{
-		"Rejection":   rejection,
-		"Payload":     formatPayload(rejection.Payload),
-		"IsTruncated": len(rejection.Payload) > maxShownPayloadBytes,
+		"Rejection":         rejection,
+		"Payload":           formatPayload(rejection.Payload),
+		"IsAlreadyRecorded": rejection.Code == ingest.CodeAlreadyRecorded,
+		"IsTruncated":       len(rejection.Payload) > maxShownPayloadBytes,
 	}
 	// The summary is left out if the payload is malformed or names a version or type that never existed.
 	var capture model.Capture

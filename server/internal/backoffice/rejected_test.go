@@ -4,6 +4,7 @@ import (
 	"encoding/json"
 	"net/http"
 	"testing"
+	"time"
 
 	"lodeline/internal/fixture"
 	"lodeline/internal/model"
@@ -57,6 +58,27 @@ func TestFailedResubmissionGivesTheReasonAndStaysPending(t *testing.T) {
 	s.admin.post(s.getRejectionPath()+"/resubmit", nil).expectStatus(http.StatusUnprocessableEntity).expectText("Rejected again")
 
 	s.openPage("/rejected").expectText("TL-1")
+}
+
+func TestRejectedTransactionLeavesTheListOnceItsEditIsAccepted(t *testing.T) {
+	s := newRecordSite(t)
+	original := s.postCapture(s.Weigh, "TL-1", 0, fixture.WithGross("-3"))
+	rejectionPath := s.getRejectionPath()
+	s.clockOffset += time.Minute
+
+	s.postCapture(s.Weigh, "TL-1", 0, func(edit *model.Capture) { edit.OriginalTransactionID = &original.ID })
+
+	s.openPage("/rejected").expectText("Nothing to review")
+	s.admin.get(rejectionPath).expectText("The phone sent it again").expectText("Gross weight -3")
+}
+
+func TestEditOfARecordedTransactionSaysWhyItCannotBeResubmitted(t *testing.T) {
+	s := newRecordSite(t)
+	original := s.postCapture(s.Weigh, "TL-1", 0)
+
+	s.postCapture(s.Weigh, "TL-2", 0, func(edit *model.Capture) { edit.OriginalTransactionID = &original.ID })
+
+	s.admin.get(s.getRejectionPath()).expectText("It would count twice")
 }
 
 func TestDismissedTransactionStaysReadableAndIsAudited(t *testing.T) {

@@ -7,35 +7,54 @@ import (
 
 	"lodeline/internal/model"
 	"lodeline/internal/rules"
+	"lodeline/internal/store"
 )
 
 // admission holds the stored rows that decide whether a group of submissions is accepted.
 type admission struct {
-	writer          *writer
-	projectByID     map[model.ID]model.Project
-	transactionByID map[model.ID]*model.Transaction
-	authorByPhoto   map[model.ID]model.ID
+	writer        *writer
+	projectByID   map[model.ID]model.Project
+	identityByID  map[model.ID]store.TransactionIdentity
+	hasVersion    map[originalKey]bool
+	authorByPhoto map[model.ID]model.ID
+}
+
+// originalKey identifies an original and its edits, of which at most one is stored. It includes
+// the author, so that no user can block the transaction of another.
+type originalKey struct {
+	userID, originalID model.ID
 }
 
 func (w *writer) loadAdmission(ctx context.Context, submissions []*submission) (*admission, error) {
-	var projectIDs, transactionIDs, photoIDs []model.ID
+	var projectIDs, transactionIDs, originalIDs, photoIDs []model.ID
 	for _, submission := range submissions {
 		projectIDs = append(projectIDs, submission.capture.ProjectID)
 		transactionIDs = append(transactionIDs, submission.capture.ID)
+		originalIDs = append(originalIDs, submission.capture.GetOriginalID())
 		photoIDs = append(photoIDs, submission.capture.PhotoIDs...)
 	}
-	loaded := &admission{writer: w}
+	loaded := &admission{writer: w, identityByID: map[model.ID]store.TransactionIdentity{}, hasVersion: map[originalKey]bool{}}
 	var err error
 	if loaded.projectByID, err = w.LockProjects(ctx, projectIDs); err != nil {
 		return nil, err
 	}
-	if loaded.transactionByID, err = w.FindTransactions(ctx, transactionIDs); err != nil {
+	// If a concurrent writer commits one of these IDs, a unique key fails and WriteChains starts again.
+	identities, err := w.ListTransactionIdentities(ctx, transactionIDs, originalIDs)
+	if err != nil {
 		return nil, err
+	}
+	for _, identity := range identities {
+		loaded.addIdentity(identity)
 	}
 	if loaded.authorByPhoto, err = w.FindPhotoAuthors(ctx, photoIDs); err != nil {
 		return nil, err
 	}
 	return loaded, nil
+}
+
+func (a *admission) addIdentity(identity store.TransactionIdentity) {
+	a.identityByID[identity.ID] = identity
+	a.hasVersion[originalKey{userID: identity.UserID, originalID: identity.OriginalID}] = true
 }
 
 // admit returns the transaction to store, or isRepeat for one that is already stored. A
@@ -45,11 +64,14 @@ func (a *admission) admit(ctx context.Context, submission *submission) (transact
 		return nil, false, submission.decodeErr
 	}
 	capture, sender := &submission.capture, submission.sender
-	if stored := a.transactionByID[capture.ID]; stored != nil {
+	if stored, isStored := a.identityByID[capture.ID]; isStored {
 		if stored.UserID != sender.scope.UserID || !bytes.Equal(stored.ContentHash, submission.contentHash) {
 			return nil, false, model.NewInvalidError(CodeIDConflict, "Another transaction already has this id.")
 		}
-		return stored, true, nil
+		return nil, true, nil
+	}
+	if a.hasVersion[originalKey{userID: sender.scope.UserID, originalID: capture.GetOriginalID()}] {
+		return nil, false, model.NewInvalidError(CodeAlreadyRecorded, "Another version of this transaction is already in the register.")
 	}
 
 	transaction = buildTransaction(submission)
@@ -64,7 +86,9 @@ func (a *admission) admit(ctx context.Context, submission *submission) (transact
 	transaction.TxKind = txType.Kind
 	transaction.Quantity = rules.ComputeQuantity(txType, capture.Values)
 	transaction.QuantityUnit = configuration.FindUnitType(capture.UnitTypeID).QuantityUnit
-	a.transactionByID[capture.ID] = transaction
+	a.addIdentity(store.TransactionIdentity{
+		ID: capture.ID, OriginalID: capture.GetOriginalID(), UserID: transaction.UserID, ContentHash: transaction.ContentHash,
+	})
 	return transaction, false, nil
 }
 

@@ -33,30 +33,8 @@ func (s *Service) Resubmit(ctx context.Context, scope model.Scope, rejectionID m
 		if _, err := w.ingestSubmissions(ctx, []*submission{resubmission}); err != nil {
 			return err
 		}
-		if err := w.checkNoEditedCopy(ctx, &resubmission.capture, author.ID); err != nil {
-			return err
-		}
 		return w.closeRejection(ctx, scope, rejectionID, model.RejectionResubmitted)
 	})
-}
-
-// checkNoEditedCopy refuses a capture that its author has edited and sent again, since it would
-// count twice. A device gives the edited copy a new ID and keeps its capturedAt.
-func (w *writer) checkNoEditedCopy(ctx context.Context, capture *model.Capture, authorID model.ID) error {
-	key := model.UnitKey{ProjectID: capture.ProjectID, UnitID: capture.UnitID}
-	chains, err := w.ListChains(ctx, []model.UnitKey{key})
-	if err != nil {
-		return err
-	}
-	for _, other := range chains[key] {
-		isSameRecord := other.UserID == authorID && other.UnitID == capture.UnitID &&
-			other.TxTypeID == capture.TxTypeID && other.CapturedAt.Equal(capture.CapturedAt.Time)
-		if isSameRecord && other.ID != capture.ID && !other.IsVoided {
-			return model.NewError(model.ErrConflict, CodeAlreadyRecorded,
-				"Its author has sent an edited copy, which is in the register. Dismiss this one, or it would count twice.")
-		}
-	}
-	return nil
 }
 
 // Dismiss marks a rejected transaction as reviewed. Its payload is kept.

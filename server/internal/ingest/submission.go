@@ -44,7 +44,7 @@ type submission struct {
 	sender   *sender
 	payload  []byte
 	postedID string
-	// capture holds only the project and the unit ID if decodeErr is set.
+	// capture holds only the identifiers if decodeErr is set.
 	capture     model.Capture
 	contentHash []byte
 	decodeErr   error
@@ -99,10 +99,14 @@ func describeDecodeFailure(payload []byte) string {
 // recoverIdentifiers reads what it can from a malformed payload, so that the device can match
 // the result and an administrator can find the record. Each unreadable member stays empty.
 func (s *submission) recoverIdentifiers() {
-	var identifiers struct{ ID, ProjectID, UnitID string }
+	var identifiers struct{ ID, OriginalTransactionID, ProjectID, UnitID string }
 	_ = json.Unmarshal(s.payload, &identifiers)
 	s.postedID = identifiers.ID
 	s.capture = model.Capture{}
+	s.capture.ID, _ = model.ParseID(identifiers.ID)
+	if originalID, err := model.ParseID(identifiers.OriginalTransactionID); err == nil {
+		s.capture.OriginalTransactionID = &originalID
+	}
 	s.capture.ProjectID, _ = model.ParseID(identifiers.ProjectID)
 	s.capture.UnitID, _ = rules.NormalizeUnitID(identifiers.UnitID)
 }
@@ -120,6 +124,9 @@ func (s *submission) buildRejection(cause *model.Error, isProjectKnown bool) mod
 		SkewSeconds: s.sender.skewSeconds,
 		ReceivedAt:  s.sender.receivedAt,
 		Status:      model.RejectionPending,
+	}
+	if originalID := s.capture.GetOriginalID(); !originalID.IsZero() {
+		rejection.OriginalID = &originalID
 	}
 	if isProjectKnown {
 		rejection.ProjectID = &s.capture.ProjectID

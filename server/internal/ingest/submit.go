@@ -82,7 +82,7 @@ func (w *writer) ingestSubmissions(ctx context.Context, submissions []*submissio
 		case err != nil:
 			return nil, err
 		case isRepeat:
-			flaggedIDs = append(flaggedIDs, transaction.ID)
+			flaggedIDs = append(flaggedIDs, submission.capture.ID)
 		default:
 			accepted = append(accepted, transaction)
 		}
@@ -92,7 +92,7 @@ func (w *writer) ingestSubmissions(ctx context.Context, submissions []*submissio
 		return nil, err
 	}
 	for _, finding := range findings {
-		if admission.transactionByID[finding.TransactionID] != nil {
+		if _, isPosted := admission.identityByID[finding.TransactionID]; isPosted {
 			flaggedIDs = append(flaggedIDs, finding.TransactionID)
 		}
 	}

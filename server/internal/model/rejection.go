@@ -10,12 +10,17 @@ const (
 	RejectionPending     RejectionStatus = "pending"
 	RejectionResubmitted RejectionStatus = "resubmitted"
 	RejectionDismissed   RejectionStatus = "dismissed"
+	// RejectionSuperseded is never stored. A pending rejection reads as superseded once a retry or
+	// an edit that was received after it is accepted.
+	RejectionSuperseded RejectionStatus = "superseded"
 )
 
 // RejectedTransaction is a refused payload that is kept for an administrator's review.
-// ProjectID is nil when the payload names no project of the tenant.
+// ProjectID is nil when the payload names no project of the tenant, and OriginalID when it has no
+// readable id.
 type RejectedTransaction struct {
 	ID          ID              `db:"id"`
+	OriginalID  *ID             `db:"original_id"`
 	ProjectID   *ID             `db:"project_id"`
 	UnitID      string          `db:"unit_id"`
 	UserID      ID              `db:"user_id"`

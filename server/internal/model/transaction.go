@@ -37,6 +37,8 @@ type Capture struct {
 	DestinationLocationID *ID          `json:"destinationLocationId,omitempty" db:"destination_location_id"`
 	StockpileUnitID       *string      `json:"stockpileUnitId,omitempty" db:"stockpile_unit_id"`
 	OverrideReason        string       `json:"overrideReason,omitempty" db:"override_reason"`
+	// OriginalTransactionID is set on an edit of a failed transaction, and names its first version.
+	OriginalTransactionID *ID `json:"originalTransactionId,omitempty" db:"-"`
 }
 
 // Transaction is an accepted capture. Values, Quantity and IsVoided reflect its corrections;
@@ -59,6 +61,14 @@ type Transaction struct {
 	ClockSkewSeconds    *int64 `json:"-" db:"clock_skew_seconds"`
 	IsAfterDeactivation bool   `json:"-" db:"is_after_deactivation"`
 	IsOutsideAssignment bool   `json:"-" db:"is_outside_assignment"`
+}
+
+// GetOriginalID returns the ID that an original and all its edits share.
+func (c *Capture) GetOriginalID() ID {
+	if c.OriginalTransactionID != nil && !c.OriginalTransactionID.IsZero() {
+		return *c.OriginalTransactionID
+	}
+	return c.ID
 }
 
 // ListUnitKeys returns the units whose chains contain the capture.

@@ -6,9 +6,17 @@ import (
 	"lodeline/internal/model"
 )
 
+// rejectionStatusExpression derives model.RejectionSuperseded, so that accepting a transaction
+// needs no write to this table. An edit that arrived after the accepted version stays pending.
+const rejectionStatusExpression = `IF(status = 'pending' AND EXISTS (
+		SELECT 1 FROM transactions AS accepted FORCE INDEX (transactions_by_original)
+		WHERE accepted.tenant_id = rejection.tenant_id AND accepted.original_id = rejection.original_id
+			AND accepted.user_id = rejection.user_id AND accepted.received_at > rejection.received_at
+	), 'superseded', status)`
+
 // rejectionDetailSelection leaves out the payload, which can be a megabyte.
-const rejectionDetailSelection = `id, project_id, unit_id, user_id, device_id, code, reason, skew_seconds,
-	received_at, status, reviewed_by, reviewed_at,
+const rejectionDetailSelection = `id, original_id, project_id, unit_id, user_id, device_id, code, reason, skew_seconds,
+	received_at, ` + rejectionStatusExpression + ` AS status, reviewed_by, reviewed_at,
 	(SELECT display_name FROM users WHERE users.tenant_id = rejection.tenant_id AND users.id = rejection.user_id) AS user_name,
 	(SELECT display_name FROM users WHERE users.tenant_id = rejection.tenant_id AND users.id = rejection.reviewed_by) AS reviewer_name
 	FROM rejected_transactions AS rejection`
@@ -23,6 +31,15 @@ func matchRejections(scope model.Scope) condition {
 	))
 }
 
+// matchRejectionStatus also names the stored status, which is indexed.
+func matchRejectionStatus(status model.RejectionStatus) condition {
+	storedStatus := status
+	if status == model.RejectionSuperseded {
+		storedStatus = model.RejectionPending
+	}
+	return match("status = ? AND "+rejectionStatusExpression+" = ?", storedStatus, status)
+}
+
 // ListRejections lists the rejected transactions with a status, newest first and without payloads.
 func (s *Store) ListRejections(
 	ctx context.Context, scope model.Scope, status model.RejectionStatus, cursor string,
@@ -30,14 +47,14 @@ func (s *Store) ListRejections(
 	order := orderNewestFirst("received_at", func(rejection model.RejectionDetail) timePosition {
 		return timePosition{Time: rejection.ReceivedAt, ID: rejection.ID}
 	})
-	page, err := selectPage(ctx, s, "SELECT "+rejectionDetailSelection, matchRejections(scope).and(match("status = ?", status)), order, cursor)
+	page, err := selectPage(ctx, s, "SELECT "+rejectionDetailSelection, matchRejections(scope).and(matchRejectionStatus(status)), order, cursor)
 	return page, wrapError("list rejected transactions", err)
 }
 
 // CountPendingRejections counts the rejected transactions that await a review.
 func (s *Store) CountPendingRejections(ctx context.Context, scope model.Scope) (int, error) {
-	where := matchRejections(scope).and(match("status = ?", model.RejectionPending))
-	pendingCount, err := getWhere[int](ctx, s, "SELECT COUNT(*) FROM rejected_transactions", where)
+	where := matchRejections(scope).and(matchRejectionStatus(model.RejectionPending))
+	pendingCount, err := getWhere[int](ctx, s, "SELECT COUNT(*) FROM rejected_transactions AS rejection", where)
 	return pendingCount, wrapError("count rejected transactions", err)
 }
 

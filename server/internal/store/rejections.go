@@ -8,7 +8,7 @@ import (
 	"lodeline/internal/model"
 )
 
-const rejectionWriteColumns = `tenant_id, id, project_id, unit_id, user_id, device_id, payload, code, reason, skew_seconds,
+const rejectionWriteColumns = `tenant_id, id, original_id, project_id, unit_id, user_id, device_id, payload, code, reason, skew_seconds,
 	received_at, status`
 
 // rejectionsPerStatement keeps payloads of 1 MB, which escaping can double, under MariaDB's default
@@ -21,7 +21,7 @@ func (w *ChainWriter) InsertRejections(ctx context.Context, rejections []model.R
 	rows := make([][]any, len(rejections))
 	for index, r := range rejections {
 		rows[index] = []any{
-			w.tenantID, r.ID, r.ProjectID, r.UnitID, r.UserID, r.DeviceID, r.Payload, r.Code, r.Reason, r.SkewSeconds,
+			w.tenantID, r.ID, r.OriginalID, r.ProjectID, r.UnitID, r.UserID, r.DeviceID, r.Payload, r.Code, r.Reason, r.SkewSeconds,
 			r.ReceivedAt, r.Status,
 		}
 	}

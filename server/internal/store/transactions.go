@@ -96,13 +96,13 @@ func (w *ChainWriter) FindPhotoAuthors(ctx context.Context, photoIDs []model.ID)
 func (w *ChainWriter) InsertTransactions(ctx context.Context, transactions []*model.Transaction) error {
 	var rows, photoRows [][]any
 	for _, t := range transactions {
-		rows = append(rows, append([]any{w.tenantID, buildSearchText(t.Values)}, listTransactionFields(t)...))
+		rows = append(rows, append([]any{w.tenantID, t.GetOriginalID(), buildSearchText(t.Values)}, listTransactionFields(t)...))
 		for _, photoID := range t.PhotoIDs {
 			photoRows = append(photoRows, []any{w.tenantID, photoID, t.ID})
 		}
 		w.rollups.addTransaction(t, 1)
 	}
-	if err := insertRows(ctx, w.tx, "transactions", "tenant_id, search_text, "+transactionColumns, "", rows); err != nil {
+	if err := insertRows(ctx, w.tx, "transactions", "tenant_id, original_id, search_text, "+transactionColumns, "", rows); err != nil {
 		return err
 	}
 	return insertRows(ctx, w.tx, "transaction_photos", "tenant_id, photo_id, transaction_id", "", photoRows)

@@ -17,15 +17,21 @@
     {{- if eq .Rejection.Status "pending"}}
     <form class="stack" method="post" action="{{$.ProjectPath}}/rejected/{{.Rejection.ID}}/resubmit">
       <p class="muted">
+        {{- if .IsAlreadyRecorded}}
+        It would count twice, so it cannot be resubmitted. Compare it with the one in the register, then dismiss it.
+        {{- else}}
         Resubmitting accepts it even if its author or phone has lost access. Any other cause must be fixed first, for example by
-        putting a removed type back. If the operator has sent a corrected one, dismiss this one.
+        putting a removed type back.
+        {{- end}}
       </p>
       <div class="actions">
-        <button class="button primary">Resubmit</button>
+        {{if not .IsAlreadyRecorded}}<button class="button primary">Resubmit</button>{{end}}
         <button class="button danger" formaction="{{$.ProjectPath}}/rejected/{{.Rejection.ID}}/dismiss" data-confirm="Dismiss this transaction?"
           data-confirm-detail="It stays readable, but can no longer be resubmitted.">Dismiss</button>
       </div>
     </form>
+    {{- else if eq .Rejection.Status "superseded"}}
+    <p class="notice">{{icon "circle-check"}}The phone sent it again, edited or not, and that version is in the register.</p>
     {{- else}}
     <p class="notice">{{icon "circle-check"}}This was {{.Rejection.Status}}{{with .Rejection.ReviewerName}} by {{.}}{{end}}{{with .Rejection.ReviewedAt}} on {{$.FormatTime .}}{{end}}.</p>
     {{- end}}
