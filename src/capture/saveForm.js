@@ -65,6 +65,7 @@ const createItem = (
     ...check.content,
     ...sharedMembers,
     ...(previousTransactionId && { previousTransactionId }),
+    ...(original && { originalTransactionId: original.originalTransactionId ?? original.id }),
     ...(isOverridden && { overrideReason }),
     ruleWarnings: warnings.map(({ message, kind }) => message ?? kind),
   };

@@ -80,8 +80,9 @@ export const getRowForm = (form, row, configuration) => {
 };
 
 /**
- * Tells whether a queue row may be edited: the server rejected it, or a photo file is lost.
+ * Tells whether a queue row may be edited: the server rejected it, or a photo file is lost. The
+ * server would reject every further edit of an `alreadyRecorded` one.
  * @param {{ syncState: string, syncError: { code: string } | null }} row
  */
 export const canEditQueueItem = ({ syncState, syncError }) =>
-  syncState === 'failed' && syncError.code !== 'corrupt';
+  syncState === 'failed' && !['corrupt', 'alreadyRecorded'].includes(syncError.code);

@@ -16,6 +16,7 @@ export default {
   photoLost: 'A photo is missing',
   malformedTransaction: 'The server could not read this record',
   idConflict: 'A different record was already sent in its place',
+  alreadyRecorded: 'This load is already recorded',
   deviceRevoked: 'This phone’s access was withdrawn',
   userDeactivated: 'Recorded after your account was deactivated',
   unknownProject: 'Project not available to you',

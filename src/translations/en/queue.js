@@ -49,6 +49,8 @@ export default {
       rejected: 'Your administrator has a copy of this record.',
       corrupt:
         'The phone cannot read it. Try again; if it stays damaged, record the load again and delete this one.',
+      alreadyRecorded:
+        'An earlier version was accepted, without your changes. Do not record the load again. Your administrator has a copy of your changes, so you can delete this record.',
       photoLost: 'Edit the record to take the photo again or to remove it.',
     },
     deleteTitle: 'Delete this record?',

@@ -16,6 +16,7 @@ export default {
   photoLost: 'Il manque une photo',
   malformedTransaction: 'Le serveur n’a pas pu lire cette saisie',
   idConflict: 'Une autre saisie a déjà été envoyée à sa place',
+  alreadyRecorded: 'Ce chargement est déjà enregistré',
   deviceRevoked: 'L’accès de ce téléphone a été retiré',
   userDeactivated: 'Saisie faite après la désactivation du compte',
   unknownProject: 'Projet non accessible',

@@ -52,6 +52,8 @@ export default {
       rejected: 'Votre administrateur a une copie de cette saisie.',
       corrupt:
         'Le téléphone ne peut pas la lire. Réessayez. Si elle reste endommagée, saisissez de nouveau le chargement et supprimez celle-ci.',
+      alreadyRecorded:
+        'Une version précédente a été acceptée, sans vos modifications. Ne saisissez pas ce chargement de nouveau. Votre administrateur a une copie de vos modifications. Vous pouvez donc supprimer cette saisie.',
       photoLost: 'Modifiez la saisie pour reprendre la photo ou la retirer.',
     },
     deleteTitle: 'Supprimer cette saisie ?',

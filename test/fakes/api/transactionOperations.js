@@ -3,7 +3,18 @@ import { createServerError } from './errors';
 
 const STATUS_PAGE_SIZE = 1000;
 
+const getOriginalId = ({ id, originalTransactionId }) => originalTransactionId ?? id;
+
+const hasStoredVersion = (transaction, server) =>
+  transaction.originalTransactionId !== undefined &&
+  [...server.transactions.values()].some(
+    (stored) => getOriginalId(stored) === transaction.originalTransactionId,
+  );
+
 const findRejection = (transaction, { server, session }) => {
+  if (hasStoredVersion(transaction, server)) {
+    return { code: 'alreadyRecorded', reason: 'Another version is already in the register.' };
+  }
   if (session.isRevoked) return { code: 'deviceRevoked', reason: 'This phone was signed out.' };
   if (!findById(server.findConfiguration(transaction.projectId).txTypes, transaction.txTypeId)) {
     return { code: 'typeRemoved', reason: 'Type no longer exists' };

@@ -48,6 +48,19 @@ describe('a failed item', () => {
     ]);
   });
 
+  test('is named by its edit as the original, also after several edits', async () => {
+    const { phone, transaction } = await launchWithFailedItem();
+    await phone.save(await editItem(phone, transaction));
+    await syncWithRejection(phone);
+
+    await phone.save(await editItem(phone, phone.getRows()[0]));
+    await phone.sync();
+
+    expect([...phone.server.transactions.values()]).toMatchObject([
+      { originalTransactionId: transaction.id },
+    ]);
+  });
+
   test('is edited without the photo that it lost', async () => {
     const { phone, transaction } = await launchWithFailedItem();
     phone.device.fileStorage.rows.clear();

@@ -98,6 +98,21 @@ test('an edited item replaces the failed one and returns to the list', async () 
   expect(screen.getByRole('button', { name: 'TL-10002' })).toHaveTextContent(/14\.00 t/);
 });
 
+test('an edit of a resubmitted item says that the load is already recorded', async () => {
+  const { server } = await openRejectedItem();
+  const [{ transaction }] = server.rejectedTransactions;
+  server.transactions.set(transaction.id, transaction);
+
+  await pressButton('Edit and send again');
+  await typeText('Net weight', '14');
+  await pressButton('Save changes');
+  await screen.findByText('This load is already recorded');
+  await pressButton('TL-10002');
+
+  expect(await screen.findByText(/Do not record the load again/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Edit and send again' })).toBeNull();
+});
+
 test('a failed item is deleted after the confirmation', async () => {
   await openRejectedItem();
 

@@ -1,7 +1,7 @@
 import Banner from '../../../components/feedback/banner';
 import { useTranslation } from '../../../translations';
 
-const LOCAL_ERROR_CODES = ['corrupt', 'photoLost'];
+const CODES_WITH_OWN_ADVICE = ['corrupt', 'photoLost', 'alreadyRecorded'];
 
 /**
  * Why an item failed, in the user's language and then in the server's own words.
@@ -11,7 +11,7 @@ const FailureBanner = ({ syncError }) => {
   const { t, translateError } = useTranslation();
   const { code, reason } = syncError;
   const title = translateError(syncError);
-  const sentences = LOCAL_ERROR_CODES.includes(code)
+  const sentences = CODES_WITH_OWN_ADVICE.includes(code)
     ? [t(`queue.item.advice.${code}`)]
     : [
         reason && reason !== title && t('queue.item.serverReason', { reason }),
