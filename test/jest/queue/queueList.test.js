@@ -146,6 +146,16 @@ test('the search box filters the list by part of a unit ID', async () => {
   expect(listTexts(UNIT_ID)).toEqual(['TL-10003']);
 });
 
+test('the list is unfiltered after a search of the whole project', async () => {
+  await openQueue({ isOnline: false, prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001') });
+  await typeText('Search a unit ID', 'TL-9');
+  await pressButton('Search the whole project');
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(listTexts(UNIT_ID)).toEqual(['TL-10001']));
+});
+
 test('the sync of one item does not render the other rows again', async () => {
   const app = await openQueue({
     isOnline: false,

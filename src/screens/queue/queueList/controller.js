@@ -37,7 +37,10 @@ export const useQueueController = () => {
     unitIdQuery,
     openItem,
     openCapture: () => navigation.navigate(ROUTES.CAPTURE),
-    searchUnits: () => navigation.navigate(ROUTES.UNIT_SEARCH, { query }),
+    searchUnits: () => {
+      navigation.navigate(ROUTES.UNIT_SEARCH, { query });
+      setQuery('');
+    },
     scanUnit: () => navigation.navigate(ROUTES.UNIT_SEARCH, { isScanning: true }),
   };
 };
