@@ -20,3 +20,11 @@ export const computeQuantity = (txType, values) => {
   const deductions = (txType.deductionFields ?? []).map((key) => values[key]);
   return new Big(gross).minus(sumDecimals(deductions)).toNumber();
 };
+
+/**
+ * Tells whether a field of `txType` is measured in the unit's quantity unit.
+ * @param {{ quantityField?: string, deductionFields?: string[] }} txType
+ * @param {string} key
+ */
+export const isQuantityField = ({ quantityField, deductionFields }, key) =>
+  key === quantityField || Boolean(deductionFields?.includes(key));

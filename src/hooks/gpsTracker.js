@@ -12,13 +12,13 @@ const TIMED_OUT = { status: 'timedOut', fix: null };
  */
 
 /**
- * Creates the owner of the one position watch. The watch runs while anyone holds it.
+ * Creates the owner of the one position watch. The watch runs from its first acquisition to its last release.
  * @param {import('../context/services').Services} services
  */
 export const createGpsTracker = ({ location, clock }) => {
   const listeners = new Set();
   let state = SEARCHING;
-  let holderCount = 0;
+  let referenceCount = 0;
   let stopWatch;
   let stateTimer;
   let restartTimer;
@@ -29,9 +29,9 @@ export const createGpsTracker = ({ location, clock }) => {
   const setState = (nextState) => {
     clearTimeout(stateTimer);
     state = nextState;
-    if (holderCount > 0 && state.fix) {
+    if (referenceCount > 0 && state.fix) {
       stateTimer = setTimeout(() => setState(SEARCHING), MAX_FIX_AGE_MS - getAgeMs(state.fix));
-    } else if (holderCount > 0 && state === SEARCHING) {
+    } else if (referenceCount > 0 && state === SEARCHING) {
       stateTimer = setTimeout(() => setState(TIMED_OUT), FIX_TIMEOUT_MS);
     }
     listeners.forEach((listener) => listener());
@@ -65,16 +65,16 @@ export const createGpsTracker = ({ location, clock }) => {
   const getFreshFix = () => (state.fix && getAgeMs(state.fix) <= MAX_FIX_AGE_MS ? state.fix : null);
 
   const releaseWatch = () => {
-    holderCount -= 1;
-    if (holderCount > 0) return;
+    referenceCount -= 1;
+    if (referenceCount > 0) return;
     stopWatch();
     clearTimeout(stateTimer);
     clearTimeout(restartTimer);
   };
 
-  const holdWatch = () => {
-    holderCount += 1;
-    if (holderCount === 1) {
+  const acquireWatch = () => {
+    referenceCount += 1;
+    if (referenceCount === 1) {
       setState(getFreshFix() ? state : SEARCHING);
       startWatch();
     }
@@ -91,7 +91,7 @@ export const createGpsTracker = ({ location, clock }) => {
    * @param {AbortSignal} signal
    */
   const waitForFix = async (signal) => {
-    holdWatch();
+    acquireWatch();
     if (state.fix && !getFreshFix()) setState(SEARCHING);
     if (state === SEARCHING && !signal.aborted) {
       await new Promise((resolve) => {
@@ -108,5 +108,5 @@ export const createGpsTracker = ({ location, clock }) => {
     return state.fix;
   };
 
-  return { getState: () => state, subscribe, holdWatch, getFreshFix, waitForFix };
+  return { getState: () => state, subscribe, acquireWatch, getFreshFix, waitForFix };
 };

@@ -63,7 +63,7 @@ export const useFormEditor = ({ form, updateForm }) => {
   };
 
   /** Applies a change. `name` is given for one that is typed and may be unfinished. */
-  const edit = useCallback(
+  const editForm = useCallback(
     (change, name = null) => {
       setTypingName(name);
       updateForm(change);
@@ -80,7 +80,7 @@ export const useFormEditor = ({ form, updateForm }) => {
     cameraPermission,
     isLocationBlocking,
     focus,
-    edit,
+    editForm,
     getVisibleErrors,
     validateForm,
   };

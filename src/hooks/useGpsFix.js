@@ -26,7 +26,7 @@ export const useGpsWatch = () => {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isActive = permission.isGranted && isFocused && isForeground;
-  useEffect(() => (isActive ? tracker.holdWatch() : undefined), [tracker, isActive]);
+  useEffect(() => (isActive ? tracker.acquireWatch() : undefined), [tracker, isActive]);
   return { tracker, permission };
 };
 

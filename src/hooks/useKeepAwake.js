@@ -2,19 +2,19 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useServices } from '../context/services';
 
-// The next screen gains focus before the previous one loses it, so holders are counted.
-let holderCount = 0;
+// The next screen gains focus before the previous one loses it, so the requests are counted.
+let referenceCount = 0;
 
 /** Keeps the display on while the screen has focus. Tabs stay mounted, so mounting cannot tell. */
 export const useKeepAwake = () => {
   const { keepAwake } = useServices();
   useFocusEffect(
     useCallback(() => {
-      holderCount += 1;
+      referenceCount += 1;
       keepAwake.activate();
       return () => {
-        holderCount -= 1;
-        if (holderCount === 0) keepAwake.deactivate();
+        referenceCount -= 1;
+        if (referenceCount === 0) keepAwake.deactivate();
       };
     }, [keepAwake]),
   );

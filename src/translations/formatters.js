@@ -82,6 +82,7 @@ export const createDateFormatters = (locale, t) => {
     formatFullDate,
     formatMonth: createFormatter({ month: 'short', year: 'numeric' }),
     formatDateTime: (date) => `${formatDate(date)}, ${formatTime(date)}`,
+    formatFullDateTime: (date) => `${formatFullDate(date)}, ${formatTime(date)}`,
     formatDay: (date, now) => {
       const dayCount = differenceInCalendarDays(now, date);
       if (dayCount === 0) return t('common.today');

@@ -19,10 +19,10 @@ const createTracker = () => {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-test('holders share one watch, which stops with the last of them', () => {
+test('callers share one watch, which stops with the last of them', () => {
   const { tracker, listRunning } = createTracker();
-  const releaseFirst = tracker.holdWatch();
-  const releaseSecond = tracker.holdWatch();
+  const releaseFirst = tracker.acquireWatch();
+  const releaseSecond = tracker.acquireWatch();
 
   releaseFirst();
   expect(listRunning()).toEqual([true]);
@@ -32,7 +32,7 @@ test('holders share one watch, which stops with the last of them', () => {
 
 test('a fix that is not renewed expires and starts a new search', () => {
   const { tracker, watches } = createTracker();
-  tracker.holdWatch();
+  tracker.acquireWatch();
   watches[0].onFix({ lat: 45, lng: -73, accuracyM: 5, timestamp: Date.now() });
 
   jest.advanceTimersByTime(MAX_FIX_AGE_MS);
@@ -42,7 +42,7 @@ test('a fix that is not renewed expires and starts a new search', () => {
 
 test('after the timeout, waitForFix answers null at once', async () => {
   const { tracker } = createTracker();
-  tracker.holdWatch();
+  tracker.acquireWatch();
   jest.advanceTimersByTime(FIX_TIMEOUT_MS);
 
   await expect(tracker.waitForFix(new AbortController().signal)).resolves.toBeNull();
@@ -56,7 +56,7 @@ describe.each([
 
   test('the cached fix is ignored, even if it repeats', () => {
     const { tracker, watches } = createTracker();
-    tracker.holdWatch();
+    tracker.acquireWatch();
 
     watches[0].onFix(createFix(40 * MINUTE_MS));
     watches[0].onFix(createFix(40 * MINUTE_MS));
@@ -66,7 +66,7 @@ describe.each([
 
   test('the second of two consecutive fixes is accepted', () => {
     const { tracker, watches } = createTracker();
-    tracker.holdWatch();
+    tracker.acquireWatch();
 
     watches[0].onFix(createFix(1000));
     watches[0].onFix(createFix(0));
@@ -76,11 +76,11 @@ describe.each([
 
   test('a fix of an earlier watch does not validate the cached fix', () => {
     const { tracker, watches } = createTracker();
-    const releaseWatch = tracker.holdWatch();
+    const releaseWatch = tracker.acquireWatch();
     watches[0].onFix(createFix(40 * MINUTE_MS + 1000));
     releaseWatch();
 
-    tracker.holdWatch();
+    tracker.acquireWatch();
     watches[1].onFix(createFix(40 * MINUTE_MS));
 
     expect(tracker.getFreshFix()).toBeNull();
@@ -89,7 +89,7 @@ describe.each([
 
 test('a failed watch is replaced', () => {
   const { tracker, watches, listRunning } = createTracker();
-  tracker.holdWatch();
+  tracker.acquireWatch();
   watches[0].onError();
 
   jest.advanceTimersByTime(FIX_TIMEOUT_MS);

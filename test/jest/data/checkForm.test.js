@@ -3,7 +3,7 @@ import { configuration, locations, txTypes, unitTypes } from '../../fakes/api';
 
 const SIGNATURE = { signerName: 'Luc', strokes: [[0, 0, 1000, 400]] };
 
-const check = (txType, members, { changes, knownUnit = null } = {}) =>
+const checkTestForm = (txType, members, { changes, knownUnit = null } = {}) =>
   checkForm({
     configuration: { ...configuration, ...changes },
     form: {
@@ -23,11 +23,13 @@ test.each([
   ['soilClass', 'Z', 'invalidOption'],
   ['plate', 'x'.repeat(2001), 'tooLong'],
 ])('field %s refuses input %#', (key, input, code) => {
-  expect(check(txTypes.loadOut, { inputs: { [key]: input } }).errors.fields[key].code).toBe(code);
+  expect(checkTestForm(txTypes.loadOut, { inputs: { [key]: input } }).errors.fields[key].code).toBe(
+    code,
+  );
 });
 
 test('zero and "No" are values, and blank text is absent', () => {
-  const { values } = check(txTypes.loadOut, {
+  const { values } = checkTestForm(txTypes.loadOut, {
     inputs: { gross: '0', isCovered: false, plate: '  ' },
   });
 
@@ -41,19 +43,21 @@ test.each([
   [{ ...SIGNATURE, strokes: [] }, 'required'],
   [{ ...SIGNATURE, strokes: [[0, 401]] }, 'invalidSignature'],
 ])('signature %j has the error %s', (driver, code) => {
-  expect(check(txTypes.receive, { inputs: { driver } }).errors.fields.driver?.code).toBe(code);
+  expect(checkTestForm(txTypes.receive, { inputs: { driver } }).errors.fields.driver?.code).toBe(
+    code,
+  );
 });
 
 test('a required destination must be chosen', () => {
   const changes = { txTypes: [{ ...txTypes.loadOut, destinationMode: 'required' }] };
 
-  expect(check(txTypes.loadOut, {}, { changes }).errors.destinationLocationId).toEqual({
+  expect(checkTestForm(txTypes.loadOut, {}, { changes }).errors.destinationLocationId).toEqual({
     code: 'required',
   });
 });
 
 test('a destination and a stockpile are dropped from a type that takes neither', () => {
-  const { content } = check(txTypes.weigh, {
+  const { content } = checkTestForm(txTypes.weigh, {
     destinationLocationId: locations.pit.id,
     stockpileUnitId: 'SP-01',
   });
@@ -68,7 +72,9 @@ describe('the stockpile of a merge', () => {
     ['TL-10001', 'sameAsUnit'],
     ['TL-10002', 'notStockpile'],
   ])('"%s" has the error %s', (stockpileUnitId, code) => {
-    expect(check(txTypes.merge, { stockpileUnitId }).errors.stockpileUnitId?.code).toBe(code);
+    expect(checkTestForm(txTypes.merge, { stockpileUnitId }).errors.stockpileUnitId?.code).toBe(
+      code,
+    );
   });
 
   test('cannot be measured by volume when the unit is measured by mass', () => {
@@ -76,7 +82,7 @@ describe('the stockpile of a merge', () => {
       unitTypes: [unitTypes.truckload, { ...unitTypes.stockpile, quantityUnit: 'm3' }],
     };
 
-    const { errors } = check(txTypes.merge, { stockpileUnitId: 'SP-01' }, { changes });
+    const { errors } = checkTestForm(txTypes.merge, { stockpileUnitId: 'SP-01' }, { changes });
 
     expect(errors.stockpileUnitId).toEqual({ code: 'incompatibleStockpile' });
   });
@@ -87,20 +93,21 @@ describe('an ID that matches two unit types', () => {
   const changes = { unitTypes: [unitTypes.truckload, bin] };
 
   test("needs the user's choice", () => {
-    expect(check(txTypes.weigh, {}, { changes }).errors.unitId).toEqual({
+    expect(checkTestForm(txTypes.weigh, {}, { changes }).errors.unitId).toEqual({
       code: 'unitTypeRequired',
     });
   });
 
   test('takes the chosen type', () => {
-    expect(check(txTypes.weigh, { unitTypeId: bin.id }, { changes }).unitType).toBe(bin);
+    expect(checkTestForm(txTypes.weigh, { unitTypeId: bin.id }, { changes }).unitType).toBe(bin);
   });
 
   test('takes the type of the known unit over the chosen one', () => {
     const knownUnit = createKnownUnit('TL-10001', { unitTypeId: bin.id });
 
     expect(
-      check(txTypes.weigh, { unitTypeId: unitTypes.truckload.id }, { changes, knownUnit }).unitType,
+      checkTestForm(txTypes.weigh, { unitTypeId: unitTypes.truckload.id }, { changes, knownUnit })
+        .unitType,
     ).toBe(bin);
   });
 });

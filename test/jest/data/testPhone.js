@@ -1,4 +1,4 @@
-import { createForm } from '../../../src/domain';
+import { createForm, DAY_MS } from '../../../src/domain';
 import * as redux from '../../../src/redux';
 import { createStore } from '../../../src/redux/store';
 import { createFakeApi, locations, PASSWORD, txTypes, users } from '../../fakes/api';
@@ -108,4 +108,24 @@ export const launchSignedInPhone = async ({ server, user, location } = {}) => {
   const phone = await launchPhone({ device, server });
   await phone.signIn(user, location);
   return phone;
+};
+
+/**
+ * Launches a signed-in phone whose queue holds `itemCount` pending items.
+ * @param {number} itemCount
+ */
+export const launchWithPendingItems = async (itemCount) => {
+  const phone = await launchSignedInPhone();
+  await phone.save(phone.createBatchForm(itemCount));
+  return phone;
+};
+
+/**
+ * Restarts `phone` with its clock `dayCount` days ahead.
+ * @param {Awaited<ReturnType<typeof launchPhone>>} phone
+ * @param {number} dayCount
+ */
+export const restartAfterDays = (phone, dayCount) => {
+  Object.assign(phone.device, { clockOffsetMs: dayCount * DAY_MS });
+  return phone.restart();
 };

@@ -18,8 +18,8 @@ const UNIT_ID = /^TL-\d+$/;
 const seedAnomaly = (server, unitId, members, transactionMembers) =>
   addAnomaly(server, addTransaction(server, { unitId, ...transactionMembers }), members);
 
-const openAnomalies = async (seed, options) => {
-  const app = await renderSeededApp(seed, options);
+const openAnomalies = async (seedServer, options) => {
+  const app = await renderSeededApp(seedServer, options);
   await openTab('Anomalies');
   return app;
 };
@@ -56,7 +56,7 @@ test('acceptance check 6: a capture 2 km away saves with a warning, and the supe
 });
 
 describe('filters', () => {
-  const seed = (server) => {
+  const seedServer = (server) => {
     seedAnomaly(server, 'TL-10001');
     seedAnomaly(server, 'TL-10002', { severity: 'serverFlag' });
     seedAnomaly(server, 'TL-10003', {}, { location: locations.landfill });
@@ -64,7 +64,7 @@ describe('filters', () => {
   };
 
   test('the list starts with the open anomalies, newest first', async () => {
-    await openAnomalies(seed);
+    await openAnomalies(seedServer);
 
     await expectUnits(['TL-10003', 'TL-10002', 'TL-10001']);
   });
@@ -74,7 +74,7 @@ describe('filters', () => {
     ['Location', 'East landfill', ['TL-10003']],
     ['Severity', 'Flag', ['TL-10002']],
   ])('%s “%s” narrows the list', async (filter, option, unitIds) => {
-    await openAnomalies(seed);
+    await openAnomalies(seedServer);
 
     await chooseFilter(filter, option);
 
@@ -82,7 +82,7 @@ describe('filters', () => {
   });
 
   test('filters that match nothing offer to show everything', async () => {
-    await openAnomalies(seed);
+    await openAnomalies(seedServer);
     await chooseFilter('Status', 'Acknowledged');
 
     await pressButton('Show all anomalies');

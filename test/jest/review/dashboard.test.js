@@ -24,7 +24,7 @@ const CAPTURED_AT = '2027-03-12T12:00:00Z';
 const QUANTITY = /^[\d,.]+\st$/;
 
 const seedTruck = (server) => {
-  const add = (txType, location, values, minute) =>
+  const addStep = (txType, location, values, minute) =>
     addTransaction(server, {
       txType,
       location,
@@ -32,9 +32,9 @@ const seedTruck = (server) => {
       capturedAt: `2027-03-12T12:0${minute}:00Z`,
     });
   return [
-    add(txTypes.loadOut, locations.pit, { gross: 20 }, 0),
-    add(txTypes.weigh, locations.landfill, { net: 21.5 }, 1),
-    add(txTypes.receive, locations.landfill, { net: 21.4 }, 2),
+    addStep(txTypes.loadOut, locations.pit, { gross: 20 }, 0),
+    addStep(txTypes.weigh, locations.landfill, { net: 21.5 }, 1),
+    addStep(txTypes.receive, locations.landfill, { net: 21.4 }, 2),
   ];
 };
 

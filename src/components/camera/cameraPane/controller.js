@@ -20,7 +20,7 @@ export const useCamera = () => {
     hasTorch: Boolean(capabilities?.hasTorch),
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    restart: () => setIsUnavailable(false),
+    restartCamera: () => setIsUnavailable(false),
     takePhoto: () => viewRef.current.takePhoto(),
     viewProps: {
       ref: viewRef,

@@ -48,7 +48,7 @@ const CameraPane = ({ camera, onCodes, controls, children }) => {
         <CameraProblem
           message={t('capture.camera.unavailable')}
           actionLabel={t('common.retry')}
-          onAction={camera.restart}
+          onAction={camera.restartCamera}
         />
       )}
       {permission.isGranted && !isUnavailable && (

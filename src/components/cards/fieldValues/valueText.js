@@ -1,3 +1,4 @@
+import { isQuantityField } from '../../../domain';
 import { useTranslation } from '../../../translations';
 
 /**
@@ -8,14 +9,13 @@ import { useTranslation } from '../../../translations';
  */
 export const useValueText = (txType, quantityUnit) => {
   const { t, formatNumber, formatQuantity } = useTranslation();
-  const quantityKeys = [txType?.quantityField, ...(txType?.deductionFields ?? [])];
 
   return ({ key, kind }, values) => {
     const value = values[key];
     if (kind === 'bool') return value ? t('common.yes') : t('common.no');
     if (kind === 'signature') return value.signerName;
     if (kind !== 'number') return value;
-    return quantityUnit && quantityKeys.includes(key)
+    return quantityUnit && isQuantityField(txType, key)
       ? formatQuantity(value, quantityUnit)
       : formatNumber(value);
   };

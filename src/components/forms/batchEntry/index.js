@@ -4,7 +4,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isTicket, matchUnitTypes } from '../../../domain';
-import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
+import { useIsViewportShort } from '../../../hooks/useIsViewportShort';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import IconButton from '../../buttons/iconButton';
@@ -23,7 +23,7 @@ import createStyles from './styles';
 const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onCode }) => {
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
-  const isKeyboardCrowding = useIsKeyboardCrowding();
+  const isViewportShort = useIsViewportShort();
   const [isTyping, setIsTyping] = useState(false);
   const [text, setText] = useState('');
 
@@ -55,7 +55,7 @@ const BatchEntry = ({ editor: { configuration, cameraPermission }, isPaused, onC
 
   return (
     <View style={styles.typing}>
-      {!isKeyboardCrowding && (
+      {!isViewportShort && (
         <PermissionBanner
           name="camera"
           permission={cameraPermission}

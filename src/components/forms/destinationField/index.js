@@ -10,7 +10,7 @@ import ChoiceField from '../../inputs/choiceField';
  */
 const DestinationField = ({ editor, error }) => {
   const { t } = useTranslation();
-  const { form, txType, configuration, focus, edit } = editor;
+  const { form, txType, configuration, focus, editForm } = editor;
 
   const options = useMemo(() => {
     const dispatchIds = configuration.txTypes
@@ -36,7 +36,7 @@ const DestinationField = ({ editor, error }) => {
         options={options}
         value={form.destinationLocationId}
         error={error}
-        onChange={(destinationLocationId) => edit({ destinationLocationId })}
+        onChange={(destinationLocationId) => editForm({ destinationLocationId })}
       />
     </View>
   );

@@ -26,13 +26,14 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const dispatch = useDispatch();
-  const { form, txType, submission, cameraPermission, isLocationBlocking, focus, edit } = editor;
+  const { form, txType, submission, cameraPermission, isLocationBlocking, focus, editForm } =
+    editor;
   const { contentRef, getAnchorRef } = focus;
   const isCameraBlocking = form.photos.length < txType.photoMin;
   const typeName = { type: txType.name };
 
   const handleRemovePhoto = (photoId) => {
-    edit(({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) }));
+    editForm(({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) }));
     // A file that stays behind is deleted at the next launch.
     dispatch(removePhoto(photoId)).catch(() => {});
   };
@@ -75,7 +76,7 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
           isQuantityPerUnit={form.mode === 'batch'}
           focus={focus}
           onChange={(key, input) =>
-            edit(({ inputs }) => ({ inputs: { ...inputs, [key]: input } }), `fields.${key}`)
+            editForm(({ inputs }) => ({ inputs: { ...inputs, [key]: input } }), `fields.${key}`)
           }
         />
       )}
@@ -88,7 +89,7 @@ const FormBody = ({ editor, errors, quantityUnit, actions, children }) => {
           minCount={txType.photoMin}
           error={getErrorText(errors.photos)}
           isDisabled={cameraPermission.isRefused}
-          onAdd={(photo) => edit(({ photos }) => ({ photos: [...photos, photo] }))}
+          onAdd={(photo) => editForm(({ photos }) => ({ photos: [...photos, photo] }))}
           onRemove={handleRemovePhoto}
         />
       </View>

@@ -14,7 +14,7 @@ import createStyles from './styles';
  * record of this type. It shows the values first, and renders nothing if there are none.
  * @param {{ editor: import('../../../hooks/useFormEditor').FormEditor }} props
  */
-const SameAsLast = ({ editor: { form, txType, configuration, edit } }) => {
+const SameAsLast = ({ editor: { form, txType, configuration, editForm } }) => {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ const SameAsLast = ({ editor: { form, txType, configuration, edit } }) => {
   if (!summary) return null;
 
   const refillBlanks = () =>
-    edit(({ inputs }) => ({
+    editForm(({ inputs }) => ({
       inputs: {
         ...inputs,
         ...Object.fromEntries(fields.map(({ key }) => [key, retainedInputs[key]])),

@@ -19,7 +19,7 @@ const StockpileField = ({ editor, error }) => {
   const styles = useStyles(createStyles);
   const { t, formatQuantity } = useTranslation();
   const stockpiles = useSelector(selectStockpiles);
-  const { form, txType, configuration, cameraPermission, focus, edit } = editor;
+  const { form, txType, configuration, cameraPermission, focus, editForm } = editor;
 
   const unitTypes = configuration.unitTypes.filter(({ isStockpile }) => isStockpile);
   const stockpileId = normalizeUnitId(form.stockpileUnitId);
@@ -46,13 +46,18 @@ const StockpileField = ({ editor, error }) => {
         newIdUnitTypes={isMerge ? unitTypes : []}
         isValid={Boolean(unitType) && !error}
         isCameraRefused={cameraPermission.isRefused}
-        onChangeText={(stockpileUnitId) => edit({ stockpileUnitId }, 'stockpileUnitId')}
-        onCode={(code) => edit({ stockpileUnitId: normalizeUnitId(code) })}
+        onChangeText={(stockpileUnitId) => editForm({ stockpileUnitId }, 'stockpileUnitId')}
+        onCode={(code) => editForm({ stockpileUnitId: normalizeUnitId(code) })}
       />
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.slice(0, MAX_SUGGESTION_COUNT).map(({ id }) => (
-            <Chip key={id} isOutlined label={id} onPress={() => edit({ stockpileUnitId: id })} />
+            <Chip
+              key={id}
+              isOutlined
+              label={id}
+              onPress={() => editForm({ stockpileUnitId: id })}
+            />
           ))}
         </ChipRow>
       )}

@@ -34,7 +34,7 @@ const showSavedToast = ({ transactions: [{ unitId, overrideReason }], warnings }
  * @param {(transaction: object) => void} onSaved
  */
 export const useTransactionForm = (editor, onSaved) => {
-  const { form, configuration, txType, submission, focus, edit } = editor;
+  const { form, configuration, txType, submission, focus, editForm } = editor;
   const { t, locale } = useTranslation();
   const dispatch = useDispatch();
   const [isOverrideOpen, setIsOverrideOpen] = useState(false);
@@ -69,7 +69,7 @@ export const useTransactionForm = (editor, onSaved) => {
     isUsingKeyboard.current = isFromKeyboard;
     try {
       const scan = await dispatch(readScan(code));
-      edit({ unitId: scan.unitId, unitTypeId: scan.ticket?.unitTypeId ?? unitTypeId });
+      editForm({ unitId: scan.unitId, unitTypeId: scan.ticket?.unitTypeId ?? unitTypeId });
       if (scan.ticket) {
         showToast({ tone: 'success', title: t('capture.ticketRead', { unitId: scan.unitId }) });
         // The form may already hold this ID, which alone would not start a lookup.
@@ -79,7 +79,7 @@ export const useTransactionForm = (editor, onSaved) => {
         focusFirstBlankField(isFromKeyboard ? 0 : FOCUS_DELAY_MS);
       }
     } catch (error) {
-      if (isFromKeyboard) edit({ unitId: '' });
+      if (isFromKeyboard) editForm({ unitId: '' });
       showToast({
         tone: 'danger',
         title: t(`capture.errors.${error.code}`, { defaultValue: t('capture.failed') }),

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { View } from 'react-native';
 import { getCommonQuantityUnit, getStatusLabel } from '../../../domain';
-import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
+import { useIsViewportShort } from '../../../hooks/useIsViewportShort';
 import { useStyles } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import ButtonRow from '../../buttons/buttonRow';
@@ -39,10 +39,10 @@ const TransactionForm = ({
   const styles = useStyles(createStyles);
   const { t } = useTranslation();
   const getErrorText = useErrorText();
-  const isKeyboardCrowding = useIsKeyboardCrowding();
+  const isViewportShort = useIsViewportShort();
   const controller = useTransactionForm(editor, onSaved);
   const { check, knownUnit, isIdValid, blocks, ruleWarnings } = controller;
-  const { form, configuration, cameraPermission, focus, edit } = editor;
+  const { form, configuration, cameraPermission, focus, editForm } = editor;
 
   const errors = editor.getVisibleErrors(check.errors);
   const movableTypes = configuration.unitTypes.filter(({ isStockpile }) => !isStockpile);
@@ -60,7 +60,7 @@ const TransactionForm = ({
         <>
           <FormStatus editor={editor} quantity={check.quantity} quantityUnit={quantityUnit} />
           <ButtonRow weights={[1, 6]}>
-            {!isKeyboardCrowding && secondaryButton}
+            {!isViewportShort && secondaryButton}
             <SaveButton editor={editor} label={saveLabel} onPress={() => controller.submitForm()} />
           </ButtonRow>
         </>
@@ -81,7 +81,7 @@ const TransactionForm = ({
             newIdUnitTypes={movableTypes}
             isValid={isIdValid && blocks.length === 0}
             isCameraRefused={cameraPermission.isRefused}
-            onChangeText={(unitId) => edit({ unitId, unitTypeId: null }, 'unitId')}
+            onChangeText={(unitId) => editForm({ unitId, unitTypeId: null }, 'unitId')}
             onCode={controller.enterCode}
           />
           {check.unitTypeOptions.length > 1 && (
@@ -90,7 +90,7 @@ const TransactionForm = ({
               options={check.unitTypeOptions.map(({ id, name }) => ({ value: id, label: name }))}
               value={form.unitTypeId}
               error={getErrorText(idError)}
-              onChange={(unitTypeId) => edit({ unitTypeId })}
+              onChange={(unitTypeId) => editForm({ unitTypeId })}
             />
           )}
           {!isIdValid && !form.replacesId && (

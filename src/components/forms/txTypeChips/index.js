@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { getTransactionIcon } from '../../../constants/icons';
 import { getAllowedTxTypes, switchTxType } from '../../../domain';
-import { useIsKeyboardCrowding } from '../../../hooks/useIsKeyboardCrowding';
+import { useIsViewportShort } from '../../../hooks/useIsViewportShort';
 import { useTheme } from '../../../themes';
 import Chip from '../../buttons/chip';
 import ChipRow from '../../buttons/chipRow';
@@ -10,10 +10,10 @@ import ChipRow from '../../buttons/chipRow';
  * The transaction types of the form's location, for the header.
  * @param {{ editor: import('../../../hooks/useFormEditor').FormEditor }} props
  */
-const TxTypeChips = ({ editor: { form, configuration, submission, edit } }) => {
+const TxTypeChips = ({ editor: { form, configuration, submission, editForm } }) => {
   const { spacing } = useTheme();
   const rowRef = useRef(null);
-  if (useIsKeyboardCrowding()) return null;
+  if (useIsViewportShort()) return null;
 
   // A restored form's type may be far along the row.
   const revealChip = ({ nativeEvent }) =>
@@ -33,7 +33,7 @@ const TxTypeChips = ({ editor: { form, configuration, submission, edit } }) => {
           isSelected={txType.id === form.txTypeId}
           disabled={submission.isBusy}
           onLayout={txType.id === form.txTypeId ? revealChip : undefined}
-          onPress={() => edit((current) => switchTxType(current, configuration, txType.id))}
+          onPress={() => editForm((current) => switchTxType(current, configuration, txType.id))}
         />
       ))}
     </ChipRow>

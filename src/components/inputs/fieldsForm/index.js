@@ -1,4 +1,5 @@
 import { Platform, useWindowDimensions, View } from 'react-native';
+import { isQuantityField } from '../../../domain';
 import { useFormFocus } from '../../../hooks/useFormFocus';
 import { useStyles } from '../../../themes';
 import { getUnitSymbol, useTranslation } from '../../../translations';
@@ -64,11 +65,10 @@ const FieldsForm = ({
   const { fontScale } = useWindowDimensions();
   const ownFocus = useFormFocus();
   const { getAnchorRef, getInputRef, focusInput } = focus ?? ownFocus;
-  const quantityKeys = [txType.quantityField, ...(txType.deductionFields ?? [])];
 
   const renderField = (field, index) => {
     const { key, kind } = field;
-    const isQuantity = quantityKeys.includes(key);
+    const isQuantity = isQuantityField(txType, key);
     const nextField = txType.fields.slice(index + 1).find(isTypedField);
     const label =
       isQuantity && isQuantityPerUnit

@@ -36,7 +36,7 @@ export const useSignInController = () => {
     endReason,
     isChangingServer,
     setIsChangingServer,
-    submit: () => {
+    submitCredentials: () => {
       setIsSubmitted(true);
       if (!hasServer) setIsChangingServer(true);
       else if (hasUsername && hasPassword && !isRunning) run();

@@ -28,9 +28,9 @@ const SignInScreen = () => {
   const passwordInput = useRef(null);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
-  const submit = () => {
+  const handleSubmit = () => {
     Keyboard.dismiss();
-    controller.submit();
+    controller.submitCredentials();
   };
 
   return (
@@ -41,7 +41,11 @@ const SignInScreen = () => {
       footerStyle={styles.footer}
       footer={
         <>
-          <Button label={t('auth.signIn')} isLoading={controller.isSigningIn} onPress={submit} />
+          <Button
+            label={t('auth.signIn')}
+            isLoading={controller.isSigningIn}
+            onPress={handleSubmit}
+          />
           <View style={styles.version}>
             <AppText variant="caption" color="mutedText">
               {t('settings.versionNumber', { version: deviceInfo.appVersion })}
@@ -109,7 +113,7 @@ const SignInScreen = () => {
             />
           }
           onChangeText={controller.setPassword}
-          onSubmitEditing={submit}
+          onSubmitEditing={handleSubmit}
         />
         {controller.errorMessage && (
           <View onLayout={() => scrollView.current.scrollToEnd()}>

@@ -12,7 +12,7 @@ import { checkRows } from './rowResults';
  * not added.
  * @param {import('../../../hooks/useFormEditor').FormEditor} editor
  */
-export const useBatchRows = ({ form, configuration, submission, edit }) => {
+export const useBatchRows = ({ form, configuration, submission, editForm }) => {
   const { t, locale } = useTranslation();
   const dispatch = useDispatch();
   const unitIds = form.rows.map(({ unitId }) => unitId);
@@ -46,7 +46,7 @@ export const useBatchRows = ({ form, configuration, submission, edit }) => {
       if (message) return;
       addedIds.current.add(unitId);
       const row = { unitId, unitTypeId: ticket?.unitTypeId ?? null, quantityInput: '' };
-      edit(({ rows }) => ({ rows: [...rows, row] }));
+      editForm(({ rows }) => ({ rows: [...rows, row] }));
     } catch (error) {
       setRefusal(t(`capture.errors.${error.code}`, { defaultValue: t('capture.failed') }));
     }
@@ -56,9 +56,9 @@ export const useBatchRows = ({ form, configuration, submission, edit }) => {
     (unitId) => {
       addedIds.current.delete(unitId);
       setRefusal(null);
-      edit(({ rows }) => ({ rows: rows.filter((row) => row.unitId !== unitId) }));
+      editForm(({ rows }) => ({ rows: rows.filter((row) => row.unitId !== unitId) }));
     },
-    [edit],
+    [editForm],
   );
 
   return {
@@ -68,7 +68,7 @@ export const useBatchRows = ({ form, configuration, submission, edit }) => {
     addCode,
     removeRow,
     replaceRow: (newRow) =>
-      edit(({ rows }) => ({
+      editForm(({ rows }) => ({
         rows: rows.map((row) => (row.unitId === newRow.unitId ? newRow : row)),
       })),
     refreshUnits,

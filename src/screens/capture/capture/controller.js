@@ -36,7 +36,7 @@ export const useCapture = (formState) => {
     editor,
     hasContent,
     // A form left open at another location counts as on hold.
-    heldForms: storedForms.filter(
+    drafts: storedForms.filter(
       (stored) => stored.mode === 'single' && stored.id !== form.id && hasFormContent(stored),
     ),
     batchRowCount:
@@ -54,10 +54,10 @@ export const useCapture = (formState) => {
         openBlankForm();
         showToast({ tone: 'info', title: t('capture.hold.done') });
       }),
-    resumeForm: (heldForm) =>
+    resumeForm: (draft) =>
       replaceForm(async () => {
         await (hasContent ? holdOpenForm() : discardOpenForm());
-        setForm({ ...heldForm, isOnHold: false });
+        setForm({ ...draft, isOnHold: false });
       }),
     clearForm: () => {
       setIsClearing(false);

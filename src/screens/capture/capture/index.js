@@ -10,7 +10,7 @@ import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
 import Banner from '../../../components/feedback/banner';
 import EmptyState from '../../../components/feedback/emptyState';
-import HeldForms from '../../../components/forms/heldForms';
+import DraftList from '../../../components/forms/draftList';
 import TransactionForm from '../../../components/forms/transactionForm';
 import TxTypeChips from '../../../components/forms/txTypeChips';
 import Header from '../../../components/headers/header';
@@ -77,8 +77,8 @@ const CaptureForm = ({ formState }) => {
                 }
               />
             )}
-            <HeldForms
-              forms={capture.heldForms}
+            <DraftList
+              forms={capture.drafts}
               locationId={location.id}
               onResume={capture.resumeForm}
             />

@@ -13,7 +13,7 @@ import { createTicketHtml } from './ticketHtml';
  * @param {object} row The queue row of the dispatch.
  */
 export const useTicket = (row) => {
-  const { t, language, formatQuantity, formatFullDate, formatTime } = useTranslation();
+  const { t, language, formatQuantity, formatFullDateTime } = useTranslation();
   const { printer } = useServices();
   const [isPrinting, setIsPrinting] = useState(false);
   const { project, locations, unitTypes } = useSelector((state) =>
@@ -32,7 +32,7 @@ export const useTicket = (row) => {
     },
     {
       label: t('capture.ticket.time'),
-      value: `${formatFullDate(row.capturedAt)}, ${formatTime(row.capturedAt)}`,
+      value: formatFullDateTime(row.capturedAt),
     },
     {
       label: t('capture.ticket.quantity'),

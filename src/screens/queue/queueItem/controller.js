@@ -17,14 +17,14 @@ export const useQueueItemController = (row) => {
   const [result, setResult] = useState({ item: null, error: null });
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
-  const load = useCallback(() => {
+  const loadItem = useCallback(() => {
     dispatch(loadQueueItem(row.id)).then(
       (item) => setResult({ item, error: null }),
       (error) => setResult({ item: null, error }),
     );
   }, [dispatch, row.id]);
   // A retry can make a corrupt item readable again.
-  useEffect(load, [load, row.syncState]);
+  useEffect(loadItem, [loadItem, row.syncState]);
 
   const retry = useAsyncAction(() => dispatch(retryQueueItem(row.id)), showError);
   const deletion = useAsyncAction(() => {
@@ -34,12 +34,12 @@ export const useQueueItemController = (row) => {
 
   return {
     ...result,
-    load,
+    loadItem,
     retry,
     deletion,
     isConfirmingDelete,
     setIsConfirmingDelete,
-    edit: () => navigation.navigate(ROUTES.EDIT_TRANSACTION, { transactionId: row.id }),
+    openEditor: () => navigation.navigate(ROUTES.EDIT_TRANSACTION, { transactionId: row.id }),
     openTicket: () => navigation.navigate(ROUTES.TICKET, { transactionId: row.id }),
     openUnit: () => navigation.navigate(ROUTES.UNIT_DETAIL, { unitId: row.unitId }),
   };

@@ -27,7 +27,7 @@ const FailedItemActions = ({ row, controller }) => {
   return (
     <>
       {isEditable && (
-        <Button label={t('queue.item.edit')} icon={Pencil} onPress={controller.edit} />
+        <Button label={t('queue.item.edit')} icon={Pencil} onPress={controller.openEditor} />
       )}
       <ButtonRow>
         <Button
@@ -78,7 +78,7 @@ const QueueItem = ({ row, onBack }) => {
           tone="danger"
           message={translateError(error)}
           actionLabel={t('common.retry')}
-          onAction={controller.load}
+          onAction={controller.loadItem}
         />
       )}
       {row.capturedAt !== null && (

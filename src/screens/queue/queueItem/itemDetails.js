@@ -15,7 +15,7 @@ import { useTranslation } from '../../../translations';
  *   configuration: object | null }} props `configuration` is null once the user has left the project.
  */
 const ItemDetails = ({ row, item, configuration }) => {
-  const { t, formatFullDate, formatTime } = useTranslation();
+  const { t, formatFullDateTime } = useTranslation();
   const location = findById(configuration?.locations ?? [], row.locationId);
 
   return (
@@ -29,10 +29,7 @@ const ItemDetails = ({ row, item, configuration }) => {
       ))}
       <Card>
         {location && <DetailRow label={t('queue.item.location')} value={location.name} />}
-        <DetailRow
-          label={t('queue.item.time')}
-          value={`${formatFullDate(row.capturedAt)}, ${formatTime(row.capturedAt)}`}
-        />
+        <DetailRow label={t('queue.item.time')} value={formatFullDateTime(row.capturedAt)} />
         {item && <PositionRow transaction={item.transaction} />}
         {item && configuration && (
           <TransactionValues configuration={configuration} transaction={item.transaction} />

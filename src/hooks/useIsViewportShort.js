@@ -8,7 +8,7 @@ const MIN_VISIBLE_HEIGHT = 440;
  * Tells whether the keyboard leaves so little height that a form should hide secondary controls.
  * @returns {boolean}
  */
-export const useIsKeyboardCrowding = () => {
+export const useIsViewportShort = () => {
   const { height, fontScale } = useWindowDimensions();
   const [keyboardHeight, setKeyboardHeight] = useState(0);
 

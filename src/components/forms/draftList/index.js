@@ -13,7 +13,7 @@ import OptionSheet from '../../modals/optionSheet';
  * @param {{ forms: import('../../../domain/form').Form[], locationId: string,
  *   onResume: (form: import('../../../domain/form').Form) => void }} props
  */
-const HeldForms = ({ forms, locationId, onResume }) => {
+const DraftList = ({ forms, locationId, onResume }) => {
   const { t, formatDateTime } = useTranslation();
   const { txTypes, locations } = useSelector(selectConfiguration);
   const [isOpen, setIsOpen] = useState(false);
@@ -53,4 +53,4 @@ const HeldForms = ({ forms, locationId, onResume }) => {
   );
 };
 
-export default HeldForms;
+export default DraftList;
