@@ -13,13 +13,7 @@ import {
   signIn,
   storeForm,
 } from '../../../src/redux';
-import {
-  configuration,
-  createServerError,
-  locations,
-  PASSWORD,
-  users,
-} from '../../fakes/api';
+import { configuration, createServerError, locations, PASSWORD, users } from '../../fakes/api';
 import {
   launchPhone,
   launchSignedInPhone,
