@@ -112,7 +112,11 @@ func readBatch(w http.ResponseWriter, r *http.Request) ([]json.RawMessage, error
 	if itemCount < 0 {
 		return nil, model.NewError(model.ErrTooLarge, "tooLarge", "A batch holds at most %d transactions.", maxBatchSize)
 	}
-	return request.Transactions[:itemCount], nil
+	payloads := request.Transactions[:itemCount]
+	if ingest.HasTooManyValues(payloads...) {
+		return nil, model.NewError(model.ErrTooLarge, "tooLarge", "The batch holds too many values. Send fewer transactions at a time.")
+	}
+	return payloads, nil
 }
 
 func toWireResult(result ingest.Result) api.TransactionResult {

@@ -138,6 +138,21 @@ func TestBatchHoldsAtMost200Transactions(t *testing.T) {
 	u.postBatch(transactions...).ExpectError(http.StatusRequestEntityTooLarge, "tooLarge")
 }
 
+func TestBatchWithTooManyValuesGets413(t *testing.T) {
+	for name, value := range map[string]any{
+		"objects": slices.Repeat([]struct{}{{}}, 200),
+		"numbers": make([]int, 2000),
+	} {
+		t.Run(name, func(t *testing.T) {
+			u := newUploadTest(t)
+			capture := u.newLoadOut("TL-1")
+			capture.Values["junk"] = value
+
+			u.postBatch(slices.Repeat([]any{capture}, 200)...).ExpectError(http.StatusRequestEntityTooLarge, "tooLarge")
+		})
+	}
+}
+
 func TestEmptyBatchHasNoResults(t *testing.T) {
 	response := newUploadTest(t).uploader.Post("/transactions/batch", []byte(`{"transactions":[]}`))
 

@@ -102,6 +102,17 @@ func TestAnOversizedPayloadIsRejectedAndKeptUpToTheLimit(t *testing.T) {
 	assertEqual(t, ingest.MaxPayloadBytes, len(getOnly(t, h.listRejections()).Payload))
 }
 
+func TestAPayloadWithTooManyValuesIsRejectedAndKept(t *testing.T) {
+	h := newHarness(t)
+	payload := `{"values":{"junk":[` + strings.Repeat(`{},`, 20_000) + `{}]}}`
+
+	results, err := h.Ingest.Submit(t.Context(), h.Operator, nil, []json.RawMessage{[]byte(payload)})
+
+	assertNoError(t, err)
+	assertEqual(t, "The transaction is malformed: it holds too many values.", results[0].Rejection.Reason)
+	assertEqual(t, payload, string(getOnly(t, h.listRejections()).Payload))
+}
+
 func TestResubmittingStoresTheTransactionUnderItsAuthorAndTimeOfReceipt(t *testing.T) {
 	h := newHarness(t)
 	rejection := h.rejectLoadOut()

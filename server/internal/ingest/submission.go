@@ -13,9 +13,6 @@ import (
 	"lodeline/internal/rules"
 )
 
-// MaxPayloadBytes bounds one transaction. Decoded JSON can take 50 times the size of its text.
-const MaxPayloadBytes = 1 << 20
-
 // channel is the way by which a capture reaches the server.
 type channel int
 
@@ -63,6 +60,9 @@ func decodeSubmission(origin *sender, payload []byte) *submission {
 func (s *submission) decodeCapture() error {
 	if len(s.payload) > MaxPayloadBytes {
 		return rules.NewMalformedError(fmt.Sprintf("it is larger than %d MB", MaxPayloadBytes>>20))
+	}
+	if HasTooManyValues(s.payload) {
+		return rules.NewMalformedError("it holds too many values")
 	}
 	if err := json.Unmarshal(s.payload, &s.capture); err != nil {
 		return rules.NewMalformedError(describeDecodeFailure(s.payload))

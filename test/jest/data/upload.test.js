@@ -64,6 +64,14 @@ test('items are posted one by one after a batch gets a 5xx', async () => {
   expect(await phone.sync()).toMatchObject({ sentCount: 3 });
 });
 
+test('items are posted one by one after a batch is refused as too large', async () => {
+  const phone = await launchSignedInPhone();
+  await phone.save(phone.createBatchForm(3));
+  phone.server.refusals.postTransactionBatch = createServerError(413, 'tooLarge');
+
+  expect(await phone.sync()).toMatchObject({ sentCount: 3 });
+});
+
 test('a rejected item fails with its reason while the rest of its batch is sent', async () => {
   const phone = await launchSignedInPhone();
   await phone.save(phone.createBatchForm(3));
