@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/jmoiron/sqlx"
@@ -43,8 +44,7 @@ func (s *Store) GetPrincipal(ctx context.Context, tenantID, deviceID model.ID) (
 			d.revoked_at AS 'device.revoked_at'
 		FROM `+userTables+`
 		JOIN device_sessions d ON d.tenant_id = u.tenant_id AND d.user_id = u.id
-		WHERE d.tenant_id = ? AND d.id = ?
-		ORDER BY m.project_id`, tenantID, deviceID)
+		WHERE d.tenant_id = ? AND d.id = ?`, tenantID, deviceID)
 	if err != nil {
 		return model.Principal{}, wrapError("get principal", err)
 	}
@@ -55,6 +55,8 @@ func (s *Store) GetPrincipal(ctx context.Context, tenantID, deviceID model.ID) (
 	for _, row := range rows {
 		row.appendMembershipTo(&principal.User)
 	}
+	// Every request runs this query, and ORDER BY would add a filesort to it.
+	slices.SortFunc(principal.User.Memberships, func(a, b model.Membership) int { return model.CompareIDs(a.ProjectID, b.ProjectID) })
 	return principal, nil
 }
 
