@@ -12,9 +12,11 @@ import { findCurrentConfiguration } from './knownUnits';
 export const writeForm = (account, form) =>
   account.forms.update((forms) => {
     if (account.closedForms.has(form.id)) return forms;
-    return findById(forms, form.id)
-      ? forms.map((item) => (item.id === form.id ? form : item))
-      : [...forms, form];
+    const storedForm = findById(forms, form.id);
+    if (!storedForm) return [...forms, form];
+    // A delayed write of the open form must not erase the time and fix that the hold gave it.
+    if (storedForm.isOnHold && form.capturedAt === null) return forms;
+    return forms.map((item) => (item === storedForm ? form : item));
   });
 
 /**

@@ -34,6 +34,19 @@ describe('forms on hold', () => {
     expect(Date.parse(capturedAt)).toBeLessThanOrEqual(heldBefore);
   });
 
+  test('a form keeps its hold and time when storage is slower than the draft delay', async () => {
+    const { store, device } = await openCapture();
+    device.storage.writeDelayMs = 600;
+
+    await holdWeigh('TL-10001');
+
+    await waitFor(() => expect(selectForms(store.getState())).toHaveLength(2));
+    expect(selectForms(store.getState())[0]).toMatchObject({
+      isOnHold: true,
+      capturedAt: expect.any(Number),
+    });
+  });
+
   test('resuming a form puts the open one on hold', async () => {
     await openCapture();
     await holdWeigh('TL-10001');
