@@ -4,9 +4,9 @@
  * @param {string[]} photoIds
  */
 export const deleteUnusedPhotos = async ({ photos, forms }, photoIds) => {
-  const records = await photos.readRecords(photoIds);
+  const unrecordedIds = await photos.filterUnrecordedIds(photoIds);
   const formPhotoIds = forms.get().flatMap((form) => form.photos.map(({ id }) => id));
-  const unusedIds = photoIds.filter((id, index) => !records[index] && !formPhotoIds.includes(id));
+  const unusedIds = unrecordedIds.filter((id) => !formPhotoIds.includes(id));
   for (const id of unusedIds) await photos.deleteFiles(id);
 };
 

@@ -56,6 +56,16 @@ export const createPhotoRepository = ({ store, directory, files, cipher }) => {
       const ids = new Set(fileNames.map((name) => name.replace(THUMBNAIL_SUFFIX, '')));
       return [...ids].filter((id) => !rowNames.has(RECORD_PREFIX + id));
     },
+    /**
+     * Resolves to those of `ids` that have no record. A corrupt record counts as one, because an
+     * unknown number of items may still reference its photo.
+     * @param {string[]} ids
+     */
+    filterUnrecordedIds: async (ids) => {
+      const records = await store.readMany(ids.map((id) => RECORD_PREFIX + id));
+      return ids.filter((id, index) => records[index] === null);
+    },
+
     /** Resolves to each photo's record, or null where it has no readable one. */
     readRecords,
     /**

@@ -103,7 +103,7 @@ describe('blocked rows', () => {
     return app;
   };
 
-  test('stay listed while the good ones are saved', async () => {
+  test('stay listed while the others are saved', async () => {
     const { store } = await saveMixedBatch();
 
     expect(await screen.findByText('Receive requires prior Load out')).toBeOnTheScreen();

@@ -20,6 +20,6 @@ test('a code that appears one frame after its neighbor is reported with it', () 
   expect(listScans([['A'], ['A', 'B'], ['A', 'B']])).toEqual([['A', 'B']]);
 });
 
-test('a different misread in every frame does not block a good code', () => {
+test('a different misread in every frame does not block a valid code', () => {
   expect(listScans(['1', '2', '3', '4', '5'].map((misread) => ['A', misread]))).toEqual([['A']]);
 });

@@ -1,4 +1,5 @@
 import {
+  deleteQueueItem,
   loadQueueItem,
   launchApp,
   lookUpUnit,
@@ -67,6 +68,21 @@ test('the items of a corrupt index page are recovered and sent', async () => {
 
   expect(phone.server.transactions.size).toBe(40);
   expect((await phone.restart()).getCounts()).toMatchObject({ sent: 40, unsent: 0 });
+});
+
+test('a photo with a corrupt record stays when one of the items that share it is deleted', async () => {
+  const phone = await launchSignedInPhone();
+  const form = { ...phone.createBatchForm(2), photos: [await phone.takePhoto()] };
+  const { transactions } = await phone.save(form);
+  phone.server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'net is not valid' });
+  await phone.sync();
+  corruptRow(phone.device, /\/photos\//);
+
+  await phone.dispatch(deleteQueueItem(transactions[0].id));
+
+  expect([...phone.device.fileStorage.rows.keys()]).toContainEqual(
+    expect.stringContaining(form.photos[0].id),
+  );
 });
 
 test('a corrupt status bucket is downloaded again', async () => {

@@ -100,9 +100,9 @@ test.each([
   ['a timeout', new AppError('offline')],
 ])('a photo that always gets %s holds back no other item', async (description, error) => {
   const phone = await launchSignedInPhone();
-  const [stuckTransaction] = await recordLoads(phone, 5);
+  const [failingTransaction] = await recordLoads(phone, 5);
   phone.server.beforeRequest = ({ parameters }) => {
-    if (parameters.id === stuckTransaction.photoIds[0]) throw error;
+    if (parameters.id === failingTransaction.photoIds[0]) throw error;
   };
 
   expect(await phone.sync()).toMatchObject({
@@ -111,7 +111,7 @@ test.each([
     errorCode: error.code,
   });
 
-  const { photos } = await phone.dispatch(loadQueueItem(stuckTransaction.id));
+  const { photos } = await phone.dispatch(loadQueueItem(failingTransaction.id));
   expect(photos).toMatchObject([{ uploadState: 'failed', remoteHandle: null }]);
 });
 

@@ -46,7 +46,7 @@ test('the chain lists its transactions in order, under a map of their positions'
   ).toBeOnTheScreen();
 });
 
-test('a step shows its net quantity, place, author, destination and values', async () => {
+test('a step shows its net quantity, location, author, destination and values', async () => {
   await openChain((server) =>
     seedLoadOut(server, {
       values: { gross: 34.6, tare: 13.1, isCovered: false },

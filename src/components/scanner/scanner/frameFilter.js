@@ -1,6 +1,6 @@
 // A misread of a partly visible barcode does not repeat in the next frame.
 const REQUIRED_FRAME_COUNT = 2;
-// Bounds the wait for a neighboring code, so that continuous misreads cannot block a good one.
+// Bounds the wait for a neighboring code, so that continuous misreads cannot block a valid one.
 const MAX_FRAME_COUNT = 5;
 // The decoder misses a visible code in some frames, so one absence does not end an appearance.
 const EXPIRY_FRAME_COUNT = 15;
