@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"database/sql"
 
 	"github.com/jmoiron/sqlx"
 	"golang.org/x/sync/errgroup"
@@ -21,20 +20,15 @@ func (s *Store) streamTransactions(
 	if err != nil {
 		return wrapError("expand transaction query", err)
 	}
-	// Returning early cancels ctx, which closes rows and ends the scanner.
+	// Returning early cancels ctx, which ends the query and the scanner.
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
-	rows, err := s.db.QueryContext(ctx, query, args...)
-	if err != nil {
-		return wrapError("stream transactions", err)
-	}
 
 	var scanner errgroup.Group
 	batches := make(chan []model.Transaction, 2)
 	scanner.Go(func() error {
 		defer close(batches)
-		defer func() { _ = rows.Close() }()
-		return scanBatches(ctx, rows, batches)
+		return s.scanBatches(ctx, query, args, batches)
 	})
 	for batch := range batches {
 		for index := range batch {
@@ -46,7 +40,12 @@ func (s *Store) streamTransactions(
 	return wrapError("stream transactions", scanner.Wait())
 }
 
-func scanBatches(ctx context.Context, rows *sql.Rows, batches chan<- []model.Transaction) error {
+func (s *Store) scanBatches(ctx context.Context, query string, args []any, batches chan<- []model.Transaction) error {
+	rows, err := s.db.QueryContext(ctx, query, args...)
+	if err != nil {
+		return err
+	}
+	defer func() { _ = rows.Close() }()
 	// Scan allocates each pointer, slice and map anew, so the copies of transaction share nothing.
 	var transaction model.Transaction
 	fields := listTransactionFields(&transaction)
