@@ -138,7 +138,13 @@ test('launch', async ({ openPhone }) => {
   const { page } = await openPhone();
   // A read that never completes keeps the launch screen up.
   await page.addInitScript(() => {
-    IDBFactory.prototype.open = () => new EventTarget();
+    Object.defineProperty(window, 'device', {
+      configurable: true,
+      set: (device) => {
+        Object.assign(device.storage, { getItem: () => new Promise(() => {}) });
+        Object.defineProperty(window, 'device', { value: device });
+      },
+    });
   });
   await page.reload();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

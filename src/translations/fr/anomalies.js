@@ -10,9 +10,9 @@ export default {
   },
   filters: {
     status: 'État',
-    location: 'Lieu',
+    location: 'Site',
     severity: 'Gravité',
-    any: { status: 'Tous les états', location: 'Tous les lieux', severity: 'Toutes les gravités' },
+    any: { status: 'Tous les états', location: 'Tous les sites', severity: 'Toutes les gravités' },
   },
   empty: {
     title: 'Rien à examiner',
@@ -36,7 +36,7 @@ export default {
     gpsInaccurate: 'Position GPS imprécise',
     gpsMocked: 'Position GPS simulée',
     receivedAfterDeactivation: 'Envoi d’un compte désactivé',
-    locationNotAssigned: 'Lieu non attribué à l’utilisateur',
+    locationNotAssigned: 'Site non attribué à l’utilisateur',
     stockpileOverdrawn: 'Solde de la pile dépassé',
   },
   facts: {
@@ -64,7 +64,7 @@ export default {
     gpsMocked: 'La position ne doit pas venir d’une application de simulation.',
     receivedAfterDeactivation:
       'Les saisies doivent être envoyées avant la désactivation du compte.',
-    locationNotAssigned: 'Chacun ne saisit que sur les lieux qui lui sont attribués.',
+    locationNotAssigned: 'Chacun ne saisit que sur les sites qui lui sont attribués.',
     stockpileOverdrawn: 'Une pile ne peut pas fournir plus qu’elle ne contient.',
   },
   detail: {

@@ -13,7 +13,7 @@ export default {
   net: 'Net %{quantity}',
   save: 'Enregistrer',
   saveChanges: 'Enregistrer les modifications',
-  waitingForGps: 'Attente GPS…',
+  waitingForGps: 'Attente du GPS…',
   batch: 'Série',
   batchWithCount: 'Série (%{count})',
   saved: '%{unitId} enregistré',

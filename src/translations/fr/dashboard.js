@@ -35,8 +35,8 @@ export default {
   },
   activity: { day: 'Saisies par jour', month: 'Saisies par mois', value: '%{label} : %{value}' },
   quantity: {
-    t: 'Quantité par lieu',
-    m3: 'Volume par lieu',
+    t: 'Quantité par site',
+    m3: 'Volume par site',
     empty: 'Aucune quantité saisie sur cette période.',
   },
   anomalies: { title: 'Anomalies par règle', empty: 'Aucune anomalie sur cette période.' },

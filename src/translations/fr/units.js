@@ -1,5 +1,5 @@
 export default {
-  removedLocation: 'Lieu supprimé',
+  removedLocation: 'Site supprimé',
   removedType: 'Type supprimé',
   route: 'De %{origin} à %{destination}',
   gpsAccuracy: 'GPS ±%{accuracy}',
@@ -29,7 +29,7 @@ export default {
     noLocalTitle: 'Aucun historique sur ce téléphone',
     noLocal: 'La chaîne complète s’affiche dès que vous avez du réseau.',
     notFound: 'Ce numéro est inconnu du projet. Il est peut-être sur un téléphone non synchronisé.',
-    elsewhereTitle: 'Hors de vos lieux',
+    elsewhereTitle: 'Hors de vos sites',
     elsewhere: 'Vous verrez sa chaîne dès qu’elle sera expédiée vers l’un d’eux.',
     goBack: 'Revenir',
   },

@@ -111,7 +111,9 @@ const CaptureForm = ({ formState }) => {
                 ? t('capture.batchWithCount', { count: batchRowCount })
                 : t('capture.batch')
             }
-            isIconOnly={width / fontScale < MIN_WIDTH_FOR_BATCH_LABEL}
+            isIconOnly={
+              submission.status === 'locating' || width / fontScale < MIN_WIDTH_FOR_BATCH_LABEL
+            }
             isDisabled={submission.isBusy}
             onPress={() => navigation.navigate(ROUTES.BATCH_CAPTURE, { txTypeId: txType.id })}
           />
