@@ -1,4 +1,11 @@
-import { findById, HOUR_MS, MINUTE_MS } from '../domain';
+import {
+  findById,
+  getCommonQuantityUnit,
+  HOUR_MS,
+  isQuantityField,
+  matchUnitTypes,
+  MINUTE_MS,
+} from '../domain';
 import { useTranslation } from '../translations';
 import { useLabels } from './useLabels';
 
@@ -8,13 +15,21 @@ const describePrior = ({ txTypeId, measurement: { priorStatus } }, { t, labels }
     status: labels.getStatusLabel(priorStatus),
   });
 
-const describeValue = ({ kind, txTypeId, measurement }, { t, labels, formatNumber }) => {
-  const fields = findById(labels.configuration.txTypes, txTypeId)?.fields ?? [];
-  const field = fields.find(({ key }) => key === measurement.fieldKey);
+const describeValue = (anomaly, { t, labels, formatNumber, formatQuantity }) => {
+  const { kind, unitId, txTypeId, measurement } = anomaly;
+  const { txTypes, unitTypes } = labels.configuration;
+  const txType = findById(txTypes, txTypeId);
+  const field = txType?.fields.find(({ key }) => key === measurement.fieldKey);
+  const quantityUnit =
+    field &&
+    isQuantityField(txType, field.key) &&
+    getCommonQuantityUnit(matchUnitTypes(unitTypes, unitId));
+  const formatValue = (value) =>
+    quantityUnit ? formatQuantity(value, quantityUnit) : formatNumber(value);
   return t(`anomalies.facts.${kind}`, {
     field: field?.label ?? t('anomalies.facts.removedField'),
-    value: formatNumber(measurement.value),
-    limit: formatNumber(measurement.limitValue),
+    value: formatValue(measurement.value),
+    limit: formatValue(measurement.limitValue),
   });
 };
 

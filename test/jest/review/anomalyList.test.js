@@ -213,8 +213,12 @@ const QUANTITIES = { dispatchedQuantity: 22.1, receivedQuantity: 19.01, quantity
 test.each([
   ['requiredPrior', { priorStatus: 'new' }, 'Receive with no earlier record'],
   ['forbiddenPrior', { priorStatus: 'in_transit' }, 'Receive while “In transit”'],
-  ['maxValue', { fieldKey: 'net', value: 41.5, limitValue: 40 }, 'Net weight 41.5, above 40'],
-  ['minValue', { fieldKey: 'net', value: 0, limitValue: 1 }, 'Net weight 0, below 1'],
+  [
+    'maxValue',
+    { fieldKey: 'net', value: 41.5, limitValue: 40 },
+    'Net weight 41.50 t, above 40.00 t',
+  ],
+  ['minValue', { fieldKey: 'net', value: 0, limitValue: 1 }, 'Net weight 0.00 t, below 1.00 t'],
   ['duplicateWithinMinutes', { minutes: 4 }, 'Receive repeated after 4 min'],
   ['maxGapHours', { hours: 26.2, hasArrived: false }, 'Not arrived after 26 h'],
   ['maxGapHours', { hours: 30, hasArrived: true }, 'Arrived after 30 h'],

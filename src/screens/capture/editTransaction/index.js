@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useSelector } from 'react-redux';
-import Banner from '../../../components/feedback/banner';
 import EmptyState from '../../../components/feedback/emptyState';
+import FailureBanner from '../../../components/feedback/failureBanner';
 import SkeletonList from '../../../components/feedback/skeletonList';
 import TransactionForm from '../../../components/forms/transactionForm';
 import Header from '../../../components/headers/header';
@@ -12,7 +12,7 @@ import { useTranslation } from '../../../translations';
 import { useEditForm, useEditTransaction } from './controller';
 
 const EditForm = ({ initialForm, onBack }) => {
-  const { t, translateError } = useTranslation();
+  const { t } = useTranslation();
   const { editor, ...controller } = useEditTransaction(initialForm);
   const syncError = useSelector(
     (state) => selectQueueRow(state, initialForm.replacesId)?.syncError,
@@ -30,7 +30,7 @@ const EditForm = ({ initialForm, onBack }) => {
             onBack={onBack}
           />
         }
-        notices={syncError && <Banner tone="danger" message={translateError(syncError)} />}
+        notices={syncError && <FailureBanner syncError={syncError} />}
         onSaved={controller.handleSaved}
       />
       <DiscardGuard

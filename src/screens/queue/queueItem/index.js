@@ -9,6 +9,7 @@ import Button from '../../../components/buttons/button';
 import ButtonRow from '../../../components/buttons/buttonRow';
 import Banner from '../../../components/feedback/banner';
 import SkeletonList from '../../../components/feedback/skeletonList';
+import FailureBanner from '../../../components/feedback/failureBanner';
 import SyncBadge from '../../../components/feedback/syncBadge';
 import Header from '../../../components/headers/header';
 import Screen from '../../../components/layout/screen';
@@ -18,7 +19,6 @@ import { selectProject, selectQueueRow } from '../../../redux';
 import { useTranslation } from '../../../translations';
 import { useRowConfiguration } from '../useRowConfiguration';
 import { useQueueItemController } from './controller';
-import FailureBanner from './failureBanner';
 import ItemDetails from './itemDetails';
 
 const FailedItemActions = ({ row, controller }) => {

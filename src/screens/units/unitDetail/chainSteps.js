@@ -42,9 +42,9 @@ export const buildChainSteps = (chain, localTransactions) => {
   const anomaliesByTransaction = indexAnomalies(chain?.anomalies ?? []);
 
   return transactions.map((transaction, index) => {
-    const { id, txTypeId, warnings } = transaction;
+    const { id, unitId, txTypeId, warnings } = transaction;
     const anomalies =
-      warnings?.map((warning) => ({ ...warning, txTypeId })) ??
+      warnings?.map((warning) => ({ ...warning, unitId, txTypeId })) ??
       anomaliesByTransaction.get(id) ??
       [];
     return {

@@ -1,5 +1,5 @@
-import Banner from '../../../components/feedback/banner';
 import { useTranslation } from '../../../translations';
+import Banner from '../banner';
 
 const CODES_WITH_OWN_ADVICE = ['corrupt', 'photoLost', 'alreadyRecorded'];
 
