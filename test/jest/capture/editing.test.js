@@ -29,7 +29,12 @@ test('an edited item is pending under a new ID, with its time, position and phot
   );
 
   const [edited] = await readTransactions(store);
-  expect(edited).toEqual({ ...original, id: edited.id, values: { gross: 33, tare: 13.1 } });
+  expect(edited).toEqual({
+    ...original,
+    id: edited.id,
+    originalTransactionId: original.id,
+    values: { gross: 33, tare: 13.1 },
+  });
   expect(edited.id).not.toBe(original.id);
 });
 
