@@ -13,8 +13,9 @@ const MUTATIONS = [
   {
     name: 'stores a repeated transaction again',
     path: 'server/internal/ingest/admission.go',
-    original: 'if stored := a.transactionByID[capture.ID]; stored != nil {',
-    replacement: 'if a.transactionByID[capture.ID] != nil { capture.ID = model.NewID() }; $&',
+    original: 'if stored, isStored := a.identityByID[capture.ID]; isStored {',
+    replacement:
+      'if _, isStored := a.identityByID[capture.ID]; isStored { capture.ID, capture.OriginalTransactionID = model.NewID(), nil }; $&',
     expectedInvariant: 'no record counts twice',
   },
   {
