@@ -35,7 +35,7 @@ export const buildQueuedStorage = async ({
   const fix = { lat: location.lat, lng: location.lng, accuracyM: 6, isMocked: false };
   for (let index = 0; index < unitIds.length; index += MAX_BATCH_SIZE) {
     const rows = unitIds.slice(index, index + MAX_BATCH_SIZE).map((unitId) => ({ unitId }));
-    await phone.save(phone.createForm(txType, { mode: 'batch', inputs, fix, rows }));
+    await phone.saveForm(phone.createForm(txType, { mode: 'batch', inputs, fix, rows }));
   }
   await stopPhones();
 

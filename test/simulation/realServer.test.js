@@ -55,19 +55,19 @@ const backUpDatabase = async () => {
 test('after a restore from an older backup, phones send again what the server lost', async () => {
   const pitPhone = await launchRealPhone('ana', locations.pit);
   const landfillPhone = await launchRealPhone('ben', locations.landfill);
-  await pitPhone.record(txTypes.loadOut, 'TL-10000');
-  await pitPhone.sync();
+  await pitPhone.recordUnit(txTypes.loadOut, 'TL-10000');
+  await pitPhone.syncNow();
   const restoreDatabase = await backUpDatabase();
-  const loadOut = await pitPhone.record(txTypes.loadOut, UNIT_ID);
-  await pitPhone.sync();
-  await landfillPhone.sync();
-  const receive = await landfillPhone.record(txTypes.receive, UNIT_ID);
-  await landfillPhone.sync();
-  await pitPhone.sync();
+  const loadOut = await pitPhone.recordUnit(txTypes.loadOut, UNIT_ID);
+  await pitPhone.syncNow();
+  await landfillPhone.syncNow();
+  const receive = await landfillPhone.recordUnit(txTypes.receive, UNIT_ID);
+  await landfillPhone.syncNow();
+  await pitPhone.syncNow();
   await restoreDatabase();
   await expect(readChain(UNIT_ID)).rejects.toMatchObject({ status: 404 });
 
-  const results = [await landfillPhone.sync(), await pitPhone.sync()];
+  const results = [await landfillPhone.syncNow(), await pitPhone.syncNow()];
 
   expect(results).toMatchObject([{ sentCount: 1 }, { sentCount: 1 }]);
   expect(await readChain(UNIT_ID)).toMatchObject({
@@ -80,12 +80,14 @@ test('after a restore from an older backup, phones send again what the server lo
 
 test('a capture before a deactivation is accepted, and a later one is among the rejected', async () => {
   const phone = await launchRealPhone('ana', locations.pit);
-  const earlier = await phone.record(txTypes.weigh, UNIT_ID, { capturedAt: Date.now() - 30_000 });
+  const earlier = await phone.recordUnit(txTypes.weigh, UNIT_ID, {
+    capturedAt: Date.now() - 30_000,
+  });
   await tenant.deactivateUser('ana');
-  const later = await phone.record(txTypes.weigh, UNIT_ID, { capturedAt: Date.now() + 30_000 });
+  const later = await phone.recordUnit(txTypes.weigh, UNIT_ID, { capturedAt: Date.now() + 30_000 });
   await expect(phone.dispatch(refreshConfiguration())).rejects.toMatchObject({ code: 'inactive' });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(phone.select(selectSessionEndReason)).toBe('inactive');
   expect((await readChain(UNIT_ID)).transactions).toMatchObject([{ id: earlier.id }]);
@@ -94,12 +96,12 @@ test('a capture before a deactivation is accepted, and a later one is among the 
 
 test('a failed item that is deleted on the phone stays among the rejected transactions', async () => {
   const phone = await launchRealPhone('ana', locations.pit);
-  const { id } = await phone.record(txTypes.weigh, UNIT_ID);
+  const { id } = await phone.recordUnit(txTypes.weigh, UNIT_ID);
   await tenant.publish(thirdVersion);
-  await phone.sync();
+  await phone.syncNow();
 
   await phone.dispatch(deleteQueueItem(id));
-  await phone.sync();
+  await phone.syncNow();
 
   expect(await tenant.listRejections()).toEqual([{ id, code: 'typeRemoved' }]);
 });
@@ -107,16 +109,16 @@ test('a failed item that is deleted on the phone stays among the rejected transa
 test('captures dated 1970 and 2099 keep their order, are flagged, and do not freeze the status', async () => {
   const pitPhone = await launchRealPhone('ana', locations.pit);
   const landfillPhone = await launchRealPhone('ben', locations.landfill);
-  const loadOut = await pitPhone.record(txTypes.loadOut, UNIT_ID);
-  const past = await pitPhone.record(txTypes.weigh, UNIT_ID, { capturedAt: 60_000 });
-  const future = await pitPhone.record(txTypes.weigh, UNIT_ID, {
+  const loadOut = await pitPhone.recordUnit(txTypes.loadOut, UNIT_ID);
+  const past = await pitPhone.recordUnit(txTypes.weigh, UNIT_ID, { capturedAt: 60_000 });
+  const future = await pitPhone.recordUnit(txTypes.weigh, UNIT_ID, {
     capturedAt: Date.parse('2099-01-01'),
   });
-  await pitPhone.sync();
-  await landfillPhone.sync();
+  await pitPhone.syncNow();
+  await landfillPhone.syncNow();
 
-  const receive = await landfillPhone.record(txTypes.receive, UNIT_ID);
-  await landfillPhone.sync();
+  const receive = await landfillPhone.recordUnit(txTypes.receive, UNIT_ID);
+  await landfillPhone.syncNow();
 
   const { unit, transactions, anomalies } = await readChain(UNIT_ID);
   expect(transactions.map(({ id }) => id)).toEqual([loadOut.id, past.id, future.id, receive.id]);

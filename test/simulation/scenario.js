@@ -77,7 +77,7 @@ const captureStep = async ({ app, location }, { random, load, txType, capturedAt
     stockpileUnitId: 'SP-01',
     capturedAt,
   });
-  const [transaction] = (await app.save(form, 'Paper ticket shown')).transactions;
+  const [transaction] = (await app.saveForm(form, 'Paper ticket shown')).transactions;
   if (txType === txTypes.loadOut) Object.assign(load, { loadOut: transaction });
   return transaction;
 };
@@ -146,7 +146,7 @@ export const runScenario = async (seed, tenant) => {
 
   const runRandomEvents = async () => {
     const syncingPhones = phones.filter(() => random.isChosen(20));
-    await Promise.all(syncingPhones.map((phone) => runWithFault(phone, () => phone.app.sync())));
+    await Promise.all(syncingPhones.map((phone) => runWithFault(phone, () => phone.app.syncNow())));
     if (lateRequests.length > 0 && random.isChosen(30)) await deliverLateRequest();
     if (random.isChosen(30)) await handleFailedItem(random.pickItem(phones));
     if (unpublishedVersions.length > 0 && random.isChosen(8))
@@ -164,9 +164,9 @@ export const runScenario = async (seed, tenant) => {
   }
 
   phones.forEach((phone) => Object.assign(phone, { hasNetworkFaults: false }));
-  await Promise.all(phones.map(({ app }) => app.sync()));
+  await Promise.all(phones.map(({ app }) => app.syncNow()));
   while (lateRequests.length > 0) await deliverLateRequest();
-  await Promise.all(phones.map(({ app }) => app.sync()));
+  await Promise.all(phones.map(({ app }) => app.syncNow()));
 
   return {
     phones: phones.filter(({ app }) => app.select(selectUser)),

@@ -15,7 +15,7 @@ const returnToForeground = (device, dayCount = 0) =>
 const renderExpiredSession = async () => {
   const app = await renderSignedInApp({
     isOnline: false,
-    prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001'),
+    prepare: (phone) => phone.recordUnit(txTypes.weigh, 'TL-10001'),
   });
   await returnToForeground(app.device, 14.5);
   await screen.findByText('Sign in again');

@@ -30,7 +30,7 @@ const openWithUnit = (unit) =>
     location: locations.landfill,
     prepare: async (phone) => {
       phone.server.setUnit(unit);
-      await phone.sync();
+      await phone.syncNow();
     },
   });
 

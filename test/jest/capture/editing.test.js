@@ -63,9 +63,9 @@ test('an item of another project is checked against the unit of its own project'
   server.setUnit({ id: 'TL-10001', status: 'in_transit' });
   server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'net is not valid' });
   const prepare = async (phone) => {
-    await phone.sync();
-    await phone.record(txTypes.receive, 'TL-10001');
-    await phone.sync();
+    await phone.syncNow();
+    await phone.recordUnit(txTypes.receive, 'TL-10001');
+    await phone.syncNow();
     await phone.dispatch(chooseLocation({ projectId, locationId: locations.landfill.id }));
   };
   await renderSignedInApp({ server, location: locations.landfill, isOnline: false, prepare });

@@ -27,7 +27,7 @@ describe('sign-out', () => {
     const form = phone.createBatchForm(1);
     let saveOutcome;
     jest.spyOn(phone.device.services.keychain, 'deleteSecret').mockImplementationOnce(async () => {
-      saveOutcome = phone.save(form).catch((error) => error);
+      saveOutcome = phone.saveForm(form).catch((error) => error);
       await setImmediate();
     });
 
@@ -56,7 +56,7 @@ describe('sign-out', () => {
     phone.server.beforeResponse = ({ operation }) =>
       operation === 'getConfig' && phone.dispatch(signOut());
 
-    await phone.sync();
+    await phone.syncNow();
 
     expect([
       ...phone.device.storage.rows.keys(),
@@ -71,7 +71,7 @@ test("the next user sees none of an expired user's items, which arrive under the
   expect(phone.getRows()).toEqual([]);
 
   await phone.dispatch(signOut());
-  await (await phone.restart()).sync();
+  await (await phone.restart()).syncNow();
 
   const authorIds = [...phone.server.transactions.values()].map(({ userId }) => userId);
   expect(authorIds).toEqual([users.operator.id, users.operator.id]);
@@ -83,7 +83,7 @@ describe("a sync removes an earlier user's account", () => {
     await firstPhone.dispatch(storeForm(firstPhone.createForm(txTypes.weigh, formMembers)));
     const phone = await restartAfterDays(firstPhone, 15);
     await phone.signIn(users.otherTenant);
-    await phone.sync();
+    await phone.syncNow();
     return phone.device.keychainStorage.rows.size;
   };
   const SECRETS_PER_ACCOUNT = 2;

@@ -110,14 +110,14 @@ test('a photo downloads as base64 with its content type', async () => {
 test.each([200, 302, 401])(
   'a Wi-Fi login page with status %d leaves items, session and configuration untouched',
   async (status) => {
-    const { device, server, record } = await launchSignedInPhone();
-    await record(txTypes.weigh, 'TL-10001');
-    await record(txTypes.loadOut, 'TL-10002');
+    const { device, server, recordUnit } = await launchSignedInPhone();
+    await recordUnit(txTypes.weigh, 'TL-10001');
+    await recordUnit(txTypes.loadOut, 'TL-10002');
     await stopPhones();
     const phone = await launchPhone({ device, server: { ...server, createApi: createClient } });
     answerWith(status, '<html>Accept the terms of this network</html>');
 
-    expect(await phone.sync()).toMatchObject({ pendingCount: 2, errorCode: 'offline' });
+    expect(await phone.syncNow()).toMatchObject({ pendingCount: 2, errorCode: 'offline' });
 
     expect([phone.select(selectUser), phone.select(selectConfiguration)]).toEqual([
       users.operator,

@@ -23,7 +23,7 @@ const dispatchLoad = async () => {
     user: users.secondOperator,
     location: locations.landfill,
   });
-  const loadOut = await pitPhone.record(txTypes.loadOut, UNIT_ID, {
+  const loadOut = await pitPhone.recordUnit(txTypes.loadOut, UNIT_ID, {
     destinationLocationId: locations.landfill.id,
     capturedAt: Date.now() - 60_000,
   });
@@ -33,17 +33,17 @@ const dispatchLoad = async () => {
 describe('the known status', () => {
   test('comes from the download, so that another phone can receive a load', async () => {
     const { pitPhone, landfillPhone, loadOut } = await dispatchLoad();
-    await pitPhone.sync();
-    await landfillPhone.sync();
+    await pitPhone.syncNow();
+    await landfillPhone.syncNow();
 
-    const receive = await landfillPhone.record(txTypes.receive, UNIT_ID);
+    const receive = await landfillPhone.recordUnit(txTypes.receive, UNIT_ID);
 
     expect(receive.previousTransactionId).toBe(loadOut.id);
   });
 
   test('comes from the server when a scanned unit is looked up online', async () => {
     const { pitPhone, landfillPhone, server } = await dispatchLoad();
-    await pitPhone.sync();
+    await pitPhone.syncNow();
     server.refusals.listUnitStatuses = createServerError(500, 'internalError');
     landfillPhone.device.isOnline.set(true);
 
@@ -62,17 +62,17 @@ describe('the known status', () => {
     const { pitPhone, server } = await dispatchLoad();
     server.refusals.listUnitStatuses = new AppError('offline');
 
-    await pitPhone.sync();
+    await pitPhone.syncNow();
 
     expect(await getStatus(pitPhone)).toBe('in_transit');
   });
 
   test('follows the server once a download covers the sent item', async () => {
     const { pitPhone, server } = await dispatchLoad();
-    await pitPhone.sync();
+    await pitPhone.syncNow();
     server.setUnit({ id: UNIT_ID, status: 'disposed' });
 
-    await pitPhone.sync();
+    await pitPhone.syncNow();
 
     expect(await getStatus(pitPhone)).toBe('disposed');
   });
@@ -81,7 +81,7 @@ describe('the known status', () => {
     const { pitPhone, server } = await dispatchLoad();
     server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'Wrong.' });
 
-    await pitPhone.sync();
+    await pitPhone.syncNow();
 
     expect(await getStatus(pitPhone)).toBe('new');
   });
@@ -90,8 +90,8 @@ describe('the known status', () => {
     const { pitPhone, loadOut } = await dispatchLoad();
     pitPhone.device.clockOffsetMs = -Date.now();
 
-    const first = await pitPhone.record(txTypes.weigh, UNIT_ID);
-    const second = await pitPhone.record(txTypes.weigh, UNIT_ID);
+    const first = await pitPhone.recordUnit(txTypes.weigh, UNIT_ID);
+    const second = await pitPhone.recordUnit(txTypes.weigh, UNIT_ID);
 
     const history = await pitPhone.dispatch(loadLocalHistory({ unitId: UNIT_ID }));
     expect(history.map(({ id }) => id)).toEqual([loadOut.id, first.id, second.id]);
@@ -106,10 +106,10 @@ test('an interrupted status download resumes after its last page', async () => {
   server.beforeRequest = ({ parameters }) => {
     if (parameters.cursor === '1000') throw new AppError('offline');
   };
-  await phone.sync();
+  await phone.syncNow();
   Object.assign(server, { beforeRequest: () => {}, requests: [] });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(server.requests.map(({ parameters }) => parameters.cursor).filter(Boolean)).toEqual([
     '1000',
@@ -122,7 +122,7 @@ describe('a ticket', () => {
     const { landfillPhone, loadOut } = await dispatchLoad();
 
     const { unitId } = await landfillPhone.dispatch(readScan(encodeTicket(loadOut)));
-    const receive = await (await landfillPhone.restart()).record(txTypes.receive, unitId);
+    const receive = await (await landfillPhone.restart()).recordUnit(txTypes.receive, unitId);
 
     expect(receive).toMatchObject({ previousTransactionId: loadOut.id, ruleWarnings: [] });
   });
@@ -130,8 +130,8 @@ describe('a ticket', () => {
   test('cannot be used for a second Receive', async () => {
     const { landfillPhone, loadOut } = await dispatchLoad();
     await landfillPhone.dispatch(readScan(encodeTicket(loadOut)));
-    await landfillPhone.record(txTypes.receive, UNIT_ID);
-    await landfillPhone.sync();
+    await landfillPhone.recordUnit(txTypes.receive, UNIT_ID);
+    await landfillPhone.syncNow();
 
     await landfillPhone.dispatch(readScan(encodeTicket(loadOut)));
 
@@ -143,10 +143,10 @@ describe('a ticket', () => {
     await landfillPhone.dispatch(
       readScan(encodeTicket({ ...loadOut, capturedAt: '2099-01-01T00:00:00Z' })),
     );
-    await pitPhone.sync();
+    await pitPhone.syncNow();
     server.setUnit({ id: UNIT_ID, status: 'received', lastTxAt: loadOut.capturedAt });
 
-    await landfillPhone.sync();
+    await landfillPhone.syncNow();
 
     expect(await getStatus(landfillPhone)).toBe('received');
   });
@@ -172,13 +172,13 @@ describe('a ticket', () => {
 
 test('a load is listed at its destination until it is received there', async () => {
   const { pitPhone, landfillPhone } = await dispatchLoad();
-  await pitPhone.sync();
-  await landfillPhone.sync();
+  await pitPhone.syncNow();
+  await landfillPhone.syncNow();
   expect(landfillPhone.select(selectIncomingUnits)).toMatchObject([
     { id: UNIT_ID, dispatchedQuantity: 20 },
   ]);
 
-  await landfillPhone.record(txTypes.receive, UNIT_ID);
+  await landfillPhone.recordUnit(txTypes.receive, UNIT_ID);
 
   expect(landfillPhone.select(selectIncomingUnits)).toEqual([]);
 });
@@ -188,7 +188,7 @@ test('downloaded stockpiles are listed with their balance', async () => {
   phone.server.setUnit({ id: 'SP-01', status: 'new', balance: 0 });
   phone.server.setUnit({ id: UNIT_ID, status: 'received' });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(phone.select(selectStockpiles)).toMatchObject([{ id: 'SP-01', balance: 0 }]);
 });

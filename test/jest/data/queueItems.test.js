@@ -9,13 +9,13 @@ const syncWithRejection = async (phone) => {
   Object.assign(phone.server, {
     rejectTransaction: () => ({ code: 'invalidValue', reason: 'Wrong.' }),
   });
-  await phone.sync();
+  await phone.syncNow();
   Object.assign(phone.server, { rejectTransaction: () => null });
 };
 
 const launchWithFailedItem = async () => {
   const phone = await launchSignedInPhone();
-  const transaction = await phone.record(txTypes.loadOut, 'TL-10001', {
+  const transaction = await phone.recordUnit(txTypes.loadOut, 'TL-10001', {
     capturedAt: Date.now() - 60_000,
   });
   await syncWithRejection(phone);
@@ -30,15 +30,15 @@ describe('a failed item', () => {
 
     await phone.dispatch(retryQueueItem(transaction.id));
 
-    expect(await phone.sync()).toMatchObject({ sentCount: 1 });
+    expect(await phone.syncNow()).toMatchObject({ sentCount: 1 });
   });
 
   test('is replaced by its edit, which has a new ID and the original time, position and photo', async () => {
     const { phone, transaction } = await launchWithFailedItem();
     const { capturedAt, lat, photoIds } = transaction;
 
-    await phone.save({ ...(await editItem(phone, transaction)), inputs: { gross: '21' } });
-    await phone.sync();
+    await phone.saveForm({ ...(await editItem(phone, transaction)), inputs: { gross: '21' } });
+    await phone.syncNow();
 
     expect([...phone.server.transactions.values()]).toMatchObject([
       { capturedAt, lat, photoIds, quantity: 21 },
@@ -50,11 +50,11 @@ describe('a failed item', () => {
 
   test('is named by its edit as the original, also after several edits', async () => {
     const { phone, transaction } = await launchWithFailedItem();
-    await phone.save(await editItem(phone, transaction));
+    await phone.saveForm(await editItem(phone, transaction));
     await syncWithRejection(phone);
 
-    await phone.save(await editItem(phone, phone.getRows()[0]));
-    await phone.sync();
+    await phone.saveForm(await editItem(phone, phone.getRows()[0]));
+    await phone.syncNow();
 
     expect([...phone.server.transactions.values()]).toMatchObject([
       { originalTransactionId: transaction.id },
@@ -72,7 +72,7 @@ describe('a failed item', () => {
     const { phone, transaction } = await launchWithFailedItem();
     const locations = configuration.locations.filter(({ id }) => id !== transaction.locationId);
     phone.server.publishConfiguration({ ...configuration, locations });
-    await phone.sync();
+    await phone.syncNow();
 
     await expect(editItem(phone, transaction)).rejects.toMatchObject({ code: 'notEditable' });
   });
@@ -88,7 +88,7 @@ describe('a failed item', () => {
 
   test('is deleted without the photo that the rest of its batch uses', async () => {
     const phone = await launchSignedInPhone();
-    const { transactions } = await phone.save({
+    const { transactions } = await phone.saveForm({
       ...phone.createBatchForm(2),
       photos: [await phone.takePhoto()],
     });
@@ -102,21 +102,21 @@ describe('a failed item', () => {
 
 test('an item whose type was removed fails with "Type no longer exists"', async () => {
   const phone = await launchSignedInPhone();
-  await phone.record(txTypes.weigh, 'TL-10001');
+  await phone.recordUnit(txTypes.weigh, 'TL-10001');
   phone.server.publishConfiguration({ ...configuration, txTypes: [txTypes.loadOut] });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(phone.getRows()).toMatchObject([{ syncError: { reason: 'Type no longer exists' } }]);
 });
 
 test('an item whose response was lost stays pending, cannot be changed, and is then sent once', async () => {
   const phone = await launchSignedInPhone();
-  const transaction = await phone.record(txTypes.weigh, 'TL-10001');
+  const transaction = await phone.recordUnit(txTypes.weigh, 'TL-10001');
   phone.server.beforeResponse = () => {
     throw new AppError('offline');
   };
-  expect(await phone.sync()).toMatchObject({ pendingCount: 1 });
+  expect(await phone.syncNow()).toMatchObject({ pendingCount: 1 });
   await expect(editItem(phone, transaction)).rejects.toMatchObject({ code: 'notEditable' });
   await expect(phone.dispatch(deleteQueueItem(transaction.id))).rejects.toMatchObject({
     code: 'notEditable',
@@ -124,22 +124,22 @@ test('an item whose response was lost stays pending, cannot be changed, and is t
 
   phone.server.beforeResponse = () => {};
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 1 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 1 });
   expect([...phone.server.transactions.keys()]).toEqual([transaction.id]);
 });
 
 describe('a sent item', () => {
   const launchWithSentItem = async () => {
     const phone = await launchSignedInPhone();
-    const transaction = await phone.record(txTypes.loadOut, 'TL-10001');
-    await phone.sync();
+    const transaction = await phone.recordUnit(txTypes.loadOut, 'TL-10001');
+    await phone.syncNow();
     return { phone, transaction };
   };
 
   const syncOnDays = async (phone, days) => {
     for (const day of days) {
       Object.assign(phone.device, { clockOffsetMs: day * DAY_MS });
-      await phone.sync();
+      await phone.syncNow();
     }
   };
 
@@ -155,14 +155,14 @@ describe('a sent item', () => {
 
   test('is sent again with its photo if the server lost it', async () => {
     const { phone, transaction } = await launchWithSentItem();
-    await phone.sync();
-    await phone.record(txTypes.weigh, 'TL-10002');
-    await phone.sync();
-    await phone.sync();
+    await phone.syncNow();
+    await phone.recordUnit(txTypes.weigh, 'TL-10002');
+    await phone.syncNow();
+    await phone.syncNow();
     phone.server.transactions.clear();
     phone.server.photos.clear();
 
-    expect(await phone.sync()).toMatchObject({ sentCount: 2, failedCount: 0 });
+    expect(await phone.syncNow()).toMatchObject({ sentCount: 2, failedCount: 0 });
 
     expect([...phone.server.photos.keys()]).toEqual(transaction.photoIds);
   });
@@ -170,14 +170,14 @@ describe('a sent item', () => {
 
 test('a pending item uploads its photo again if the server lost it', async () => {
   const phone = await launchSignedInPhone();
-  await phone.record(txTypes.loadOut, 'TL-10001');
+  await phone.recordUnit(txTypes.loadOut, 'TL-10001');
   phone.server.refusals.postTransaction = new AppError('offline');
-  await phone.sync();
+  await phone.syncNow();
   phone.server.refusals = {};
   phone.server.photos.clear();
 
-  await phone.sync();
-  await phone.sync();
+  await phone.syncNow();
+  await phone.syncNow();
 
   expect(phone.getCounts()).toMatchObject({ sent: 1, unsent: 0 });
 });

@@ -18,7 +18,7 @@ describe('saving', () => {
     const phone = await launchSignedInPhone();
     const capturedAt = Date.parse('2027-01-05T14:00:00Z');
 
-    const { id } = await phone.record(txTypes.loadOut, ' tl-10001', {
+    const { id } = await phone.recordUnit(txTypes.loadOut, ' tl-10001', {
       inputs: { gross: '32,4', tare: '12.1', plate: ' ', isCovered: false },
       capturedAt,
     });
@@ -40,7 +40,7 @@ describe('saving', () => {
       inputs: { gross: '10', tare: '12' },
     });
 
-    await expect(phone.save(form)).rejects.toMatchObject({
+    await expect(phone.saveForm(form)).rejects.toMatchObject({
       code: 'invalidForm',
       details: {
         unitId: { code: 'patternMismatch' },
@@ -53,7 +53,7 @@ describe('saving', () => {
   test('stores nothing when a rule blocks', async () => {
     const phone = await launchSignedInPhone({ location: locations.landfill });
 
-    await expect(phone.record(txTypes.receive, 'TL-10001')).rejects.toMatchObject({
+    await expect(phone.recordUnit(txTypes.receive, 'TL-10001')).rejects.toMatchObject({
       code: 'blocked',
       details: [{ message: rules.receiveNeedsLoadOut.message }],
     });
@@ -64,14 +64,14 @@ describe('saving', () => {
     const phone = await launchSignedInPhone({ location: locations.landfill });
     const form = phone.createForm(txTypes.receive, { unitId: 'TL-10001', inputs: { net: '20' } });
 
-    const { transactions } = await phone.save(form, ' Paper ticket ');
+    const { transactions } = await phone.saveForm(form, ' Paper ticket ');
 
     expect(transactions).toMatchObject([{ overrideReason: 'Paper ticket' }]);
   });
 
   test('does not pass a block that allows no override', async () => {
     const phone = await launchSignedInPhone();
-    await phone.record(txTypes.loadOut, 'TL-10001');
+    await phone.recordUnit(txTypes.loadOut, 'TL-10001');
     const photos = [await phone.takePhoto()];
     const form = phone.createForm(txTypes.loadOut, {
       unitId: 'TL-10001',
@@ -79,13 +79,13 @@ describe('saving', () => {
       photos,
     });
 
-    await expect(phone.save(form, 'Paper ticket')).rejects.toMatchObject({ code: 'blocked' });
+    await expect(phone.saveForm(form, 'Paper ticket')).rejects.toMatchObject({ code: 'blocked' });
   });
 
   test('records a warning when a required fix is missing', async () => {
     const phone = await launchSignedInPhone();
 
-    const transaction = await phone.record(txTypes.loadOut, 'TL-10001', { fix: null });
+    const transaction = await phone.recordUnit(txTypes.loadOut, 'TL-10001', { fix: null });
 
     expect(transaction.ruleWarnings).toEqual(['gpsMissing']);
     expect(transaction).not.toHaveProperty('lat');
@@ -103,7 +103,7 @@ describe('saving', () => {
     const form = buildForm(phone);
     phone.device.storage.writeDelayMs = 20;
 
-    await Promise.all([phone.save(form), phone.save(form)]);
+    await Promise.all([phone.saveForm(form), phone.saveForm(form)]);
 
     expect(phone.getCounts().pending).toBe(expectedCount);
   });
@@ -113,9 +113,9 @@ describe('saving', () => {
     const form = phone.createBatchForm(1);
     await phone.dispatch(storeForm(form));
     phone.server.publishConfiguration({ ...configuration, unitTypes: [unitTypes.stockpile] });
-    await phone.sync();
+    await phone.syncNow();
 
-    const { transactions } = await (await phone.restart()).save(form);
+    const { transactions } = await (await phone.restart()).saveForm(form);
 
     expect(transactions).toMatchObject([{ configVersion: 1 }]);
   });
@@ -123,7 +123,7 @@ describe('saving', () => {
   test('retains only the fields marked retainValue', async () => {
     const phone = await launchSignedInPhone();
 
-    await phone.record(txTypes.loadOut, 'TL-10001', {
+    await phone.recordUnit(txTypes.loadOut, 'TL-10001', {
       inputs: { gross: '20', soilClass: 'B-C', plate: 'L42' },
     });
 
@@ -140,7 +140,7 @@ describe('a batch', () => {
       { unitId: 'TL-10002', quantityInput: '7' },
     ];
 
-    const { transactions } = await phone.save({ ...phone.createBatchForm(0), rows });
+    const { transactions } = await phone.saveForm({ ...phone.createBatchForm(0), rows });
 
     const { batchId } = transactions[0];
     expect(batchId).toEqual(expect.any(String));
@@ -153,7 +153,7 @@ describe('a batch', () => {
   test('keeps its blocked rows in a stored form', async () => {
     const phone = await launchSignedInPhone();
 
-    await phone.save({
+    await phone.saveForm({
       ...phone.createBatchForm(0),
       rows: [{ unitId: 'TL-10001' }, { unitId: 'BAD' }],
     });
@@ -165,7 +165,7 @@ describe('a batch', () => {
   test('stores its blocked rows without the time and position of the saved ones', async () => {
     const phone = await launchSignedInPhone();
 
-    await phone.save({
+    await phone.saveForm({
       ...phone.createBatchForm(0),
       rows: [{ unitId: 'TL-10001' }, { unitId: 'BAD' }],
       capturedAt: Date.now(),
@@ -178,7 +178,7 @@ describe('a batch', () => {
   test('of 201 units is refused', async () => {
     const phone = await launchSignedInPhone();
 
-    await expect(phone.save(phone.createBatchForm(201))).rejects.toMatchObject({
+    await expect(phone.saveForm(phone.createBatchForm(201))).rejects.toMatchObject({
       code: 'batchTooLarge',
     });
   });
@@ -188,11 +188,11 @@ describe('a batch', () => {
     const form = phone.createBatchForm(200);
     await phone.dispatch(storeForm(form));
     phone.device.storage.isFull = true;
-    await expect(phone.save(form)).rejects.toMatchObject({ code: 'storageFailed' });
+    await expect(phone.saveForm(form)).rejects.toMatchObject({ code: 'storageFailed' });
     expect([phone.select(selectForms), phone.getRows()]).toEqual([[form], []]);
 
     phone.device.storage.isFull = false;
-    await phone.save(form);
+    await phone.saveForm(form);
 
     expect((await phone.restart()).getCounts().pending).toBe(200);
   });
@@ -217,7 +217,7 @@ describe('a stored form', () => {
     const form = phone.createBatchForm(1);
     await phone.dispatch(storeForm(form));
 
-    await Promise.all([phone.save(form), phone.dispatch(storeForm(form))]);
+    await Promise.all([phone.saveForm(form), phone.dispatch(storeForm(form))]);
 
     expect(phone.select(selectForms)).toEqual([]);
   });
@@ -255,11 +255,11 @@ describe('a photo', () => {
 
   test('that a queue item uses survives its removal from a form', async () => {
     const phone = await launchSignedInPhone();
-    const { photoIds } = await phone.record(txTypes.loadOut, 'TL-10001');
+    const { photoIds } = await phone.recordUnit(txTypes.loadOut, 'TL-10001');
 
     await phone.dispatch(removePhoto(photoIds[0]));
 
-    expect(await phone.sync()).toMatchObject({ sentCount: 1 });
+    expect(await phone.syncNow()).toMatchObject({ sentCount: 1 });
   });
 
   test('of another phone is read from the server', async () => {

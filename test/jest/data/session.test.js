@@ -69,7 +69,7 @@ describe('expiry', () => {
   test('ends the session after 14 days and still uploads the queue', async () => {
     const phone = await restartAfterDays(await launchWithPendingItems(2), 14);
 
-    await phone.sync();
+    await phone.syncNow();
 
     expect([phone.select(selectUser), phone.select(selectSessionEndReason)]).toEqual([
       null,
@@ -80,14 +80,14 @@ describe('expiry', () => {
 
   test('is postponed by a sync', async () => {
     const phone = await restartAfterDays(await launchSignedInPhone(), 10);
-    await phone.sync();
+    await phone.syncNow();
 
     expect((await restartAfterDays(phone, 20)).select(selectUser)).toEqual(users.operator);
   });
 
   test('does not follow the correction of a clock that was behind', async () => {
     const phone = await restartAfterDays(await launchSignedInPhone(), -1000);
-    await phone.sync();
+    await phone.syncNow();
 
     expect((await restartAfterDays(phone, 0)).select(selectUser)).toEqual(users.operator);
   });
@@ -107,7 +107,7 @@ describe('expiry', () => {
   test('clears the downloaded statuses', async () => {
     const phone = await launchSignedInPhone();
     phone.server.setUnit({ id: 'TL-10001', status: 'received' });
-    await phone.sync();
+    await phone.syncNow();
     const expiredPhone = await restartAfterDays(phone, 15);
 
     await expiredPhone.signIn();
@@ -126,7 +126,7 @@ describe('a refresh', () => {
     await expect(phone.dispatch(refreshConfiguration())).rejects.toMatchObject({
       code: 'inactive',
     });
-    await phone.sync();
+    await phone.syncNow();
 
     expect([phone.select(selectSessionEndReason), phone.server.transactions.size]).toEqual([
       'inactive',
@@ -138,7 +138,7 @@ describe('a refresh', () => {
     const phone = await launchSignedInPhone();
     phone.server.sessions[0].isRevoked = true;
 
-    await phone.sync();
+    await phone.syncNow();
 
     expect(phone.select(selectSessionEndReason)).toBe('revoked');
   });
@@ -147,7 +147,7 @@ describe('a refresh', () => {
     const phone = await launchSignedInPhone();
     phone.server.refusals.getConfig = createServerError(503, 'unavailable');
 
-    await phone.sync();
+    await phone.syncNow();
 
     expect(phone.select(selectUser)).toEqual(users.operator);
   });
@@ -202,7 +202,7 @@ describe('the dashboard', () => {
   test('is forgotten when the role changes', async () => {
     const phone = await launchWithDashboard();
     phone.server.updateUser(users.supervisor, { role: 'operator' });
-    await phone.sync();
+    await phone.syncNow();
     phone.server.isOffline = true;
 
     expect((await fetchDashboard(phone, range)).error).toMatchObject({ code: 'offline' });

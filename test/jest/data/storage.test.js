@@ -23,8 +23,8 @@ const corruptRow = (device, pattern) => {
 
 test('storage holds no plaintext record, token or photo', async () => {
   const phone = await launchSignedInPhone();
-  await phone.record(txTypes.loadOut, 'TL-10001');
-  await phone.sync();
+  await phone.recordUnit(txTypes.loadOut, 'TL-10001');
+  await phone.syncNow();
   const { storage, fileStorage, temporaryFiles } = phone.device;
 
   const storedText = [...storage.rows, ...fileStorage.rows]
@@ -37,7 +37,7 @@ test('storage holds no plaintext record, token or photo', async () => {
 
 test('a row that is copied to another key cannot be read', async () => {
   const phone = await launchSignedInPhone();
-  const [first, second] = (await phone.save(phone.createBatchForm(2))).transactions;
+  const [first, second] = (await phone.saveForm(phone.createBatchForm(2))).transactions;
   const { rows } = phone.device.storage;
 
   rows.set(findKey(phone.device, second.id), rows.get(findKey(phone.device, first.id)));
@@ -47,11 +47,11 @@ test('a row that is copied to another key cannot be read', async () => {
 
 test('an item that cannot be decrypted fails as corrupt and keeps its bytes', async () => {
   const phone = await launchSignedInPhone();
-  const { transactions } = await phone.save(phone.createBatchForm(3));
+  const { transactions } = await phone.saveForm(phone.createBatchForm(3));
   const { key, corruptText } = corruptRow(phone.device, transactions[1].id);
   const restartedPhone = await phone.restart();
 
-  expect(await restartedPhone.sync()).toMatchObject({ sentCount: 2, failedCount: 1 });
+  expect(await restartedPhone.syncNow()).toMatchObject({ sentCount: 2, failedCount: 1 });
 
   expect(restartedPhone.getRows('failed')).toMatchObject([
     { id: transactions[1].id, syncError: { code: 'corrupt' } },
@@ -61,10 +61,10 @@ test('an item that cannot be decrypted fails as corrupt and keeps its bytes', as
 
 test('the items of a corrupt index page are recovered and sent', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(40));
+  await phone.saveForm(phone.createBatchForm(40));
   corruptRow(phone.device, /index\/0$/);
 
-  await (await phone.restart()).sync();
+  await (await phone.restart()).syncNow();
 
   expect(phone.server.transactions.size).toBe(40);
   expect((await phone.restart()).getCounts()).toMatchObject({ sent: 40, unsent: 0 });
@@ -73,9 +73,9 @@ test('the items of a corrupt index page are recovered and sent', async () => {
 test('a photo with a corrupt record stays when one of the items that share it is deleted', async () => {
   const phone = await launchSignedInPhone();
   const form = { ...phone.createBatchForm(2), photos: [await phone.takePhoto()] };
-  const { transactions } = await phone.save(form);
+  const { transactions } = await phone.saveForm(form);
   phone.server.rejectTransaction = () => ({ code: 'invalidValue', reason: 'net is not valid' });
-  await phone.sync();
+  await phone.syncNow();
   corruptRow(phone.device, /\/photos\//);
 
   await phone.dispatch(deleteQueueItem(transactions[0].id));
@@ -88,12 +88,12 @@ test('a photo with a corrupt record stays when one of the items that share it is
 test('a corrupt status bucket is downloaded again', async () => {
   const phone = await launchSignedInPhone();
   phone.server.setUnit({ id: 'TL-10001', status: 'in_transit' });
-  await phone.sync();
+  await phone.syncNow();
   corruptRow(phone.device, /units\//);
   const restartedPhone = await phone.restart();
   await restartedPhone.dispatch(lookUpUnit({ unitId: 'TL-10001' }));
 
-  await restartedPhone.sync();
+  await restartedPhone.syncNow();
 
   const unit = await restartedPhone.dispatch(lookUpUnit({ unitId: 'TL-10001' }));
   expect(unit.status).toBe('in_transit');
@@ -101,14 +101,14 @@ test('a corrupt status bucket is downloaded again', async () => {
 
 test('a sent item does not mask later statuses after the sync state is corrupt', async () => {
   const phone = await launchSignedInPhone();
-  await phone.record(txTypes.loadOut, 'TL-10001');
-  await phone.sync();
+  await phone.recordUnit(txTypes.loadOut, 'TL-10001');
+  await phone.syncNow();
   corruptRow(phone.device, /syncState$/);
   corruptRow(phone.device, /downloads$/);
   phone.server.setUnit({ id: 'TL-10001', status: 'received' });
   const restartedPhone = await phone.restart();
 
-  await restartedPhone.sync();
+  await restartedPhone.syncNow();
 
   const unit = await restartedPhone.dispatch(lookUpUnit({ unitId: 'TL-10001' }));
   expect(unit.status).toBe('received');
@@ -117,7 +117,7 @@ test('a sent item does not mask later statuses after the sync state is corrupt',
 test('5,000 items survive a restart in a store that cannot read rows over 2 MB', async () => {
   const phone = await launchSignedInPhone();
   for (let index = 0; index < 25; index += 1) {
-    await phone.save(phone.createBatchForm(200, 10000 + index * 200));
+    await phone.saveForm(phone.createBatchForm(200, 10000 + index * 200));
   }
 
   const restartedPhone = await phone.restart();
@@ -144,7 +144,7 @@ test.each(['keychainStorage', 'storage'])(
   'a read error of %s at launch creates no key and leaves the queue intact',
   async (storageName) => {
     const phone = await launchSignedInPhone();
-    await phone.save(phone.createBatchForm(2));
+    await phone.saveForm(phone.createBatchForm(2));
     const secrets = new Map(phone.device.keychainStorage.rows);
     phone.device[storageName].isUnreadable = true;
     const restartedPhone = await phone.restart();
@@ -176,7 +176,7 @@ test('data of a newer format is left untouched', async () => {
 
 test('the app launches with full storage', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(2));
+  await phone.saveForm(phone.createBatchForm(2));
   phone.device.storage.isFull = true;
 
   expect((await phone.restart()).getCounts().pending).toBe(2);
@@ -194,12 +194,12 @@ test('a launch deletes temporary files and the photos that nothing references', 
 
 test('a change to one item keeps the identity of the other rows', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(3));
-  await phone.sync();
+  await phone.saveForm(phone.createBatchForm(3));
+  await phone.syncNow();
   const sentRows = phone.getRows();
 
-  await phone.record(txTypes.weigh, 'TL-20000');
-  await phone.sync();
+  await phone.recordUnit(txTypes.weigh, 'TL-20000');
+  await phone.syncNow();
 
   expect(sentRows.filter((row) => phone.getRows().includes(row))).toHaveLength(3);
 });

@@ -21,7 +21,7 @@ const launchOnlinePhone = async () => {
 const launchAfterFailedSync = async () => {
   const phone = await launchOnlinePhone();
   phone.server.isOffline = true;
-  await phone.record(txTypes.weigh, 'TL-10001');
+  await phone.recordUnit(txTypes.weigh, 'TL-10001');
   await phone.waitUntil((state) => selectSync(state).lastResult.errorCode);
   phone.server.isOffline = false;
   return phone;
@@ -31,7 +31,7 @@ describe('a sync starts by itself', () => {
   test('after a save', async () => {
     const phone = await launchOnlinePhone();
 
-    await phone.record(txTypes.weigh, 'TL-10001');
+    await phone.recordUnit(txTypes.weigh, 'TL-10001');
     await waitUntilSent(phone);
 
     expect(phone.server.transactions.size).toBe(1);
@@ -39,7 +39,7 @@ describe('a sync starts by itself', () => {
 
   test('when an app that started offline goes online', async () => {
     const firstPhone = await launchSignedInPhone();
-    await firstPhone.record(txTypes.weigh, 'TL-10001');
+    await firstPhone.recordUnit(txTypes.weigh, 'TL-10001');
     const phone = await firstPhone.restart();
 
     phone.device.isOnline.set(true);
@@ -70,12 +70,12 @@ describe('a sync starts by itself', () => {
 
 test('an item that is sending when the process is killed is pending at launch, then sent once', async () => {
   const phone = await launchSignedInPhone();
-  const { id } = await phone.record(txTypes.weigh, 'TL-10001');
+  const { id } = await phone.recordUnit(txTypes.weigh, 'TL-10001');
   phone.server.beforeResponse = () => new Promise(() => {});
-  phone.sync();
+  phone.syncNow();
   await phone.waitUntil(() => phone.getRows()[0].syncState === 'sending');
   // This save writes the index page that holds the sending row.
-  await phone.record(txTypes.weigh, 'TL-10002');
+  await phone.recordUnit(txTypes.weigh, 'TL-10002');
 
   const restartedPhone = await phone.restart();
   expect(restartedPhone.getRows().map(({ syncState }) => syncState)).toEqual([
@@ -84,16 +84,16 @@ test('an item that is sending when the process is killed is pending at launch, t
   ]);
 
   phone.server.beforeResponse = () => {};
-  expect(await restartedPhone.sync()).toMatchObject({ sentCount: 2 });
+  expect(await restartedPhone.syncNow()).toMatchObject({ sentCount: 2 });
   expect([...phone.server.transactions.keys()]).toEqual([id, expect.any(String)]);
 });
 
 test('concurrent sync requests post an item once', async () => {
   const phone = await launchSignedInPhone();
-  await phone.record(txTypes.weigh, 'TL-10001');
+  await phone.recordUnit(txTypes.weigh, 'TL-10001');
   phone.server.delayMs = 5;
 
-  await Promise.all([phone.sync(), phone.sync(), phone.sync()]);
+  await Promise.all([phone.syncNow(), phone.syncNow(), phone.syncNow()]);
 
   expect(
     phone.server.requests.filter(({ operation }) => operation === 'postTransaction'),

@@ -46,7 +46,7 @@ export const launchPhone = async ({
     waitUntil: (predicate) => waitForState(store, predicate),
     getCounts: () => select(redux.selectQueueCounts),
     getRows: (filter) => select(redux.selectQueueRows, filter),
-    sync: () => dispatch(redux.syncNow()),
+    syncNow: () => dispatch(redux.syncNow()),
     signIn: async ({ username } = users.operator, location = locations.pit) => {
       await dispatch(redux.signIn({ username, password: PASSWORD }));
       const [project] = select(redux.selectProjects);
@@ -62,7 +62,7 @@ export const launchPhone = async ({
       }),
       ...members,
     }),
-    save: (form, overrideReason) =>
+    saveForm: (form, overrideReason) =>
       dispatch(redux.saveForm({ form, locale: 'en', overrideReason })),
     /**
      * Saves one transaction with a quantity of 20, a fix at the location and any required photo.
@@ -70,7 +70,7 @@ export const launchPhone = async ({
      * @param {string} unitId
      * @param {object} [members] Members of the form.
      */
-    record: async (txType, unitId, members) => {
+    recordUnit: async (txType, unitId, members) => {
       const { lat, lng } = select(redux.selectLocation);
       const form = phone.createForm(txType, {
         unitId,
@@ -79,7 +79,7 @@ export const launchPhone = async ({
         fix: { lat, lng, accuracyM: 6, isMocked: false },
         ...members,
       });
-      return (await phone.save(form)).transactions[0];
+      return (await phone.saveForm(form)).transactions[0];
     },
     createBatchForm: (unitCount, firstNumber = 10000) =>
       phone.createForm(txTypes.weigh, {
@@ -116,7 +116,7 @@ export const launchSignedInPhone = async ({ server, user, location } = {}) => {
  */
 export const launchWithPendingItems = async (itemCount) => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(itemCount));
+  await phone.saveForm(phone.createBatchForm(itemCount));
   return phone;
 };
 

@@ -11,7 +11,7 @@ const listOperations = (server, pattern) =>
 const recordLoads = async (phone, loadCount) => {
   const transactions = [];
   for (let index = 0; index < loadCount; index += 1) {
-    transactions.push(await phone.record(txTypes.loadOut, `TL-${10000 + index}`));
+    transactions.push(await phone.recordUnit(txTypes.loadOut, `TL-${10000 + index}`));
   }
   return transactions;
 };
@@ -20,7 +20,7 @@ test('a sync sends pending items and stores the remote handles of their photos',
   const phone = await launchSignedInPhone();
   const transactions = await recordLoads(phone, 3);
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 3, pendingCount: 0, errorCode: null });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 3, pendingCount: 0, errorCode: null });
 
   for (const { id, photoIds } of transactions) {
     const { photos } = await phone.dispatch(loadQueueItem(id));
@@ -32,12 +32,12 @@ test('a sync sends pending items and stores the remote handles of their photos',
 
 test('items are sent in capture order', async () => {
   const phone = await launchSignedInPhone();
-  const later = await phone.record(txTypes.weigh, 'TL-10001');
-  const earlier = await phone.record(txTypes.weigh, 'TL-10002', {
+  const later = await phone.recordUnit(txTypes.weigh, 'TL-10001');
+  const earlier = await phone.recordUnit(txTypes.weigh, 'TL-10002', {
     capturedAt: Date.now() - 60_000,
   });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect([...phone.server.transactions.keys()]).toEqual([earlier.id, later.id]);
 });
@@ -45,10 +45,10 @@ test('items are sent in capture order', async () => {
 test('one item is posted alone, and several in a batch', async () => {
   const phone = await launchSignedInPhone();
 
-  await phone.save(phone.createBatchForm(1));
-  await phone.sync();
-  await phone.save(phone.createBatchForm(2));
-  await phone.sync();
+  await phone.saveForm(phone.createBatchForm(1));
+  await phone.syncNow();
+  await phone.saveForm(phone.createBatchForm(2));
+  await phone.syncNow();
 
   expect(listOperations(phone.server, /^post/)).toEqual([
     'postTransaction',
@@ -58,36 +58,36 @@ test('one item is posted alone, and several in a batch', async () => {
 
 test('items are posted one by one after a batch gets a 5xx', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(3));
+  await phone.saveForm(phone.createBatchForm(3));
   phone.server.refusals.postTransactionBatch = createServerError(500, 'internalError');
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 3 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 3 });
 });
 
 test('items are posted one by one after a batch is refused as too large', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(3));
+  await phone.saveForm(phone.createBatchForm(3));
   phone.server.refusals.postTransactionBatch = createServerError(413, 'tooLarge');
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 3 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 3 });
 });
 
 test('a rejected item fails with its reason while the rest of its batch is sent', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(3));
+  await phone.saveForm(phone.createBatchForm(3));
   const syncError = { code: 'invalidValue', reason: 'Net weight is wrong.' };
   phone.server.rejectTransaction = ({ unitId }) => (unitId === 'TL-10001' ? syncError : null);
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 2, failedCount: 1 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 2, failedCount: 1 });
 
   expect(phone.getRows('failed')).toMatchObject([{ unitId: 'TL-10001', syncError }]);
 });
 
 test('a photo that a batch shares is uploaded once', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save({ ...phone.createBatchForm(3), photos: [await phone.takePhoto()] });
+  await phone.saveForm({ ...phone.createBatchForm(3), photos: [await phone.takePhoto()] });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(listOperations(phone.server, /Photo|^post/)).toEqual([
     'uploadPhoto',
@@ -105,7 +105,7 @@ test.each([
     if (parameters.id === failingTransaction.photoIds[0]) throw error;
   };
 
-  expect(await phone.sync()).toMatchObject({
+  expect(await phone.syncNow()).toMatchObject({
     sentCount: 4,
     pendingCount: 1,
     errorCode: error.code,
@@ -122,11 +122,11 @@ test.each([
   const phone = await launchSignedInPhone();
   await recordLoads(phone, 1);
   phone.server.refusals.uploadPhoto = error;
-  expect(await phone.sync()).toMatchObject({ sentCount: 0, pendingCount: 1 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 0, pendingCount: 1 });
 
   phone.server.refusals = {};
 
-  expect(await phone.sync()).toMatchObject({ sentCount: 1 });
+  expect(await phone.syncNow()).toMatchObject({ sentCount: 1 });
 });
 
 test('a queued photo uploads after the cache is emptied, from its relative file name', async () => {
@@ -136,7 +136,7 @@ test('a queued photo uploads after the cache is emptied, from its relative file 
 
   const restartedPhone = await phone.restart();
 
-  expect(await restartedPhone.sync()).toMatchObject({ sentCount: 1 });
+  expect(await restartedPhone.syncNow()).toMatchObject({ sentCount: 1 });
   expect(
     [...phone.device.fileStorage.rows.keys()].every((name) => name.startsWith('photos/')),
   ).toBe(true);
@@ -147,7 +147,7 @@ test('an item whose photo file is lost fails as photoLost', async () => {
   await recordLoads(phone, 1);
   phone.device.fileStorage.rows.clear();
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect(phone.getRows()).toMatchObject([
     { syncState: 'failed', syncError: { code: 'photoLost' } },
@@ -165,7 +165,7 @@ test('500 items with photos arrive once over a link that drops every 20 requests
     sentCounts.push(phone.getCounts().sent);
   });
 
-  while (phone.getCounts().pending > 0) await phone.sync();
+  while (phone.getCounts().pending > 0) await phone.syncNow();
 
   expect(sentCounts).toEqual([...sentCounts].sort((a, b) => a - b));
   expect(phone.getCounts().sent).toBe(500);
@@ -174,25 +174,25 @@ test('500 items with photos arrive once over a link that drops every 20 requests
 
 test('a sync reports its progress', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(200));
-  await phone.save(phone.createBatchForm(50, 20000));
+  await phone.saveForm(phone.createBatchForm(200));
+  await phone.saveForm(phone.createBatchForm(50, 20000));
   const progressTexts = new Set();
   phone.waitUntil((state) => {
     const { progress } = selectSync(state);
     if (progress) progressTexts.add(`${progress.doneCount}/${progress.totalCount}`);
   });
 
-  await phone.sync();
+  await phone.syncNow();
 
   expect([...progressTexts]).toEqual(['0/250', '200/250', '250/250']);
 });
 
 test('a 429 ends the run and leaves the items pending', async () => {
   const phone = await launchSignedInPhone();
-  await phone.save(phone.createBatchForm(3));
+  await phone.saveForm(phone.createBatchForm(3));
   phone.server.refusals.postTransactionBatch = createServerError(429, 'rateLimited');
 
-  expect(await phone.sync()).toMatchObject({ pendingCount: 3, errorCode: 'rateLimited' });
+  expect(await phone.syncNow()).toMatchObject({ pendingCount: 3, errorCode: 'rateLimited' });
 
   expect(phone.server.requests.at(-1).operation).toBe('postTransactionBatch');
 });

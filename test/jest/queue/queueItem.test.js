@@ -18,7 +18,7 @@ const openRejectedItem = () =>
 const openLoadOut = (members) =>
   openItem('TL-10001', {
     isOnline: false,
-    prepare: (phone) => phone.record(txTypes.loadOut, 'TL-10001', members),
+    prepare: (phone) => phone.recordUnit(txTypes.loadOut, 'TL-10001', members),
   });
 
 test('an item shows its values, net quantity, destination, position and photo', async () => {
@@ -67,10 +67,10 @@ test('a failed item shows the server’s reason', async () => {
 test('an item of a removed type fails with "Type no longer exists"', async () => {
   await openItem('TL-10001', {
     prepare: async (phone) => {
-      await phone.record(txTypes.weigh, 'TL-10001');
+      await phone.recordUnit(txTypes.weigh, 'TL-10001');
       const remainingTypes = configuration.txTypes.filter(({ id }) => id !== txTypes.weigh.id);
       phone.server.publishConfiguration({ ...configuration, txTypes: remainingTypes });
-      await phone.sync();
+      await phone.syncNow();
     },
   });
 
@@ -135,13 +135,13 @@ test('a cancelled deletion keeps the item', async () => {
 test('a corrupt item shows as damaged, with its location, and cannot be edited', async () => {
   await openItem('TL-10001', {
     prepare: async (phone) => {
-      const { id } = await phone.record(txTypes.weigh, 'TL-10001');
+      const { id } = await phone.recordUnit(txTypes.weigh, 'TL-10001');
       const { rows } = phone.device.storage;
       rows.set(
         [...rows.keys()].find((key) => key.endsWith(id)),
         'AAAA',
       );
-      await phone.sync();
+      await phone.syncNow();
     },
   });
 

@@ -28,7 +28,7 @@ const openQueue = async (options) => {
 const openQueueWithBacklog = (unitIds) =>
   openQueue({
     prepare: async (phone) => {
-      for (const unitId of unitIds) await phone.record(txTypes.loadOut, unitId);
+      for (const unitId of unitIds) await phone.recordUnit(txTypes.loadOut, unitId);
       Object.assign(phone.server, { isOffline: true });
     },
   });
@@ -98,9 +98,9 @@ test('failed items come first, then the others by day, newest first', async () =
   await openQueue({
     isOnline: false,
     prepare: async (phone) => {
-      await phone.record(txTypes.weigh, 'TL-10001', { capturedAt: Date.now() - DAY_MS });
+      await phone.recordUnit(txTypes.weigh, 'TL-10001', { capturedAt: Date.now() - DAY_MS });
       await recordRejectedItem(phone, 'TL-10002');
-      await phone.record(txTypes.weigh, 'TL-10003');
+      await phone.recordUnit(txTypes.weigh, 'TL-10003');
     },
   });
 
@@ -117,7 +117,7 @@ test('failed items come first, then the others by day, newest first', async () =
 test('the day headings change when the app returns to the foreground on the next day', async () => {
   const { device } = await openQueue({
     isOnline: false,
-    prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001'),
+    prepare: (phone) => phone.recordUnit(txTypes.weigh, 'TL-10001'),
   });
 
   device.clockOffsetMs = DAY_MS;
@@ -147,7 +147,10 @@ test('the search box filters the list by part of a unit ID', async () => {
 });
 
 test('the list is unfiltered after a search of the whole project', async () => {
-  await openQueue({ isOnline: false, prepare: (phone) => phone.record(txTypes.weigh, 'TL-10001') });
+  await openQueue({
+    isOnline: false,
+    prepare: (phone) => phone.recordUnit(txTypes.weigh, 'TL-10001'),
+  });
   await typeText('Search a unit ID', 'TL-9');
   await pressButton('Search the whole project');
 
@@ -160,9 +163,9 @@ test('the sync of one item does not render the other rows again', async () => {
   const app = await openQueue({
     isOnline: false,
     prepare: async (phone) => {
-      await phone.save(phone.createBatchForm(5));
-      await phone.sync();
-      await phone.record(txTypes.weigh, 'TL-20001');
+      await phone.saveForm(phone.createBatchForm(5));
+      await phone.syncNow();
+      await phone.recordUnit(txTypes.weigh, 'TL-20001');
     },
   });
   // A row that renders passes a new props object to its ListRow.

@@ -10,8 +10,8 @@ export const REJECTION = { code: 'invalidValue', reason: 'Net weight must be at 
 export const recordRejectedItem = async (phone, unitId) => {
   const { server } = phone;
   server.rejectTransaction = (transaction) => (transaction.unitId === unitId ? REJECTION : null);
-  await phone.record(txTypes.weigh, unitId);
-  await phone.sync();
+  await phone.recordUnit(txTypes.weigh, unitId);
+  await phone.syncNow();
   server.rejectTransaction = () => null;
 };
 
@@ -20,7 +20,7 @@ export const recordRejectedItem = async (phone, unitId) => {
  * @param {object} phone A phone of `launchSignedInPhone`.
  */
 export const recordEachState = async (phone) => {
-  await phone.record(txTypes.weigh, 'TL-10001');
+  await phone.recordUnit(txTypes.weigh, 'TL-10001');
   await recordRejectedItem(phone, 'TL-10002');
-  await phone.record(txTypes.weigh, 'TL-10003');
+  await phone.recordUnit(txTypes.weigh, 'TL-10003');
 };

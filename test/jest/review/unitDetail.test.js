@@ -136,8 +136,8 @@ describe('anomalies', () => {
 
 describe('this phone’s transactions', () => {
   const recordReceive = async (phone) => {
-    await phone.sync();
-    await phone.record(txTypes.receive, 'TL-10001');
+    await phone.syncNow();
+    await phone.recordUnit(txTypes.receive, 'TL-10001');
   };
   const seedRefusingServer = (server) => {
     seedLoadOut(server);

@@ -99,7 +99,7 @@ test('a unit that this phone has not sent yet is listed with the server’s', as
       seedUnits(server);
       Object.assign(server.refusals, { postTransaction: createServerError(500, 'internalError') });
     },
-    { prepare: (phone) => phone.record(txTypes.weigh, 'TL-10009') },
+    { prepare: (phone) => phone.recordUnit(txTypes.weigh, 'TL-10009') },
   );
 
   await searchUnits('TL-1');
@@ -110,7 +110,7 @@ test('a unit that this phone has not sent yet is listed with the server’s', as
 test('offline, only this phone’s units are listed, with a note', async () => {
   await renderSeededApp(seedUnits, {
     isOnline: false,
-    prepare: (phone) => phone.record(txTypes.weigh, 'TL-10009'),
+    prepare: (phone) => phone.recordUnit(txTypes.weigh, 'TL-10009'),
   });
 
   await searchUnits('TL-1');

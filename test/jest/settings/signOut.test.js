@@ -4,8 +4,8 @@ import { pressSyncNow } from '../queue/pressSyncNow';
 import { openTab, pressButton, renderSignedInApp, typeText } from '../renderApp';
 
 const recordTwoItems = async (phone) => {
-  await phone.record(txTypes.weigh, 'TL-10001');
-  await phone.record(txTypes.weigh, 'TL-10002');
+  await phone.recordUnit(txTypes.weigh, 'TL-10001');
+  await phone.recordUnit(txTypes.weigh, 'TL-10002');
 };
 
 const openSignOut = async (options) => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { txTypes } from '../../fakes/api';
 import { openTab, pressButton, renderSignedInApp, restartApp } from '../renderApp';
 
-const prepare = (phone) => phone.record(txTypes.weigh, 'TL-10001');
+const prepare = (phone) => phone.recordUnit(txTypes.weigh, 'TL-10001');
 
 test('an unreadable keychain shows a retry screen, and the retry finds the queue', async () => {
   const app = await renderSignedInApp({ isOnline: false, prepare });
