@@ -16,10 +16,10 @@ import (
 )
 
 // An export holds a database connection and buffers while it runs, so further ones wait. An XLSX
-// workbook is assembled in memory: its weight lets only one run at a time.
+// workbook or a PDF is assembled in memory: its weight lets only one run at a time.
 const (
-	totalExportWeight = 5
-	xlsxExportWeight  = 3
+	totalExportWeight    = 5
+	inMemoryExportWeight = 3
 )
 
 // pathSeparators can occur in a unit ID, and a client drops what precedes one in a file name.
@@ -69,8 +69,8 @@ func (r Request) getFileName(report string) string {
 
 func (s *Service) newFile(ctx context.Context, baseName string, format Format, write func(io.Writer) error) File {
 	weight := int64(1)
-	if format == FormatXLSX {
-		weight = xlsxExportWeight
+	if format == FormatXLSX || format == formatPDF {
+		weight = inMemoryExportWeight
 	}
 	return File{
 		Name:        pathSeparators.Replace(baseName) + fileTypes[format].extension,

@@ -101,7 +101,7 @@ test('a saved photo is scanned', async () => {
 test('live frames are ignored while the photo picker is open', async () => {
   const { device } = await openScanner();
   jest.spyOn(device.services.images, 'pickImage').mockReturnValue(new Promise(() => {}));
-  await pressButton('Saved photo');
+  await pressButton('Choose a photo');
 
   await act(async () => device.camera.scanCodes('TL-10001'));
 
