@@ -41,7 +41,14 @@ const backUpDatabase = async () => {
   const tables = (await runStatement('SHOW TABLES FROM ??')).map((row) => Object.values(row)[0]);
   for (const table of tables) {
     await runStatement(`CREATE TABLE $schema.backup_${table} LIKE $schema.${table}`);
-    await runStatement(`INSERT INTO $schema.backup_${table} SELECT * FROM $schema.${table}`);
+    // MySQL refuses a value for a generated column.
+    const columns = (await runStatement(`SHOW COLUMNS FROM $schema.${table}`))
+      .filter(({ Extra }) => !/(VIRTUAL|STORED) GENERATED/.test(Extra))
+      .map(({ Field }) => `\`${Field}\``)
+      .join(', ');
+    await runStatement(
+      `INSERT INTO $schema.backup_${table} (${columns}) SELECT ${columns} FROM $schema.${table}`,
+    );
   }
   return async () => {
     const renames = tables.map(
