@@ -10,6 +10,8 @@ const { buildQueuedStorage } = createRequire(import.meta.url)('../playwright/que
 const UNIT_IDS = Array.from({ length: 5000 }, (_, index) => `TL-${50_000 + index}`);
 const MAX_RENDERED_ROW_COUNT = 150;
 const SCROLL_DISTANCE = 20_000;
+// FlashList renders ahead in proportion to the scroll velocity, so the test fixes that velocity.
+const SCROLL_INTERVAL_MS = 400;
 
 // The phone stays offline, so the shared database gets none of these items.
 const openLongQueue = async (openPhone) => {
@@ -42,7 +44,7 @@ const scrollToOldestItem = async (page) => {
     await page.mouse.wheel(0, SCROLL_DISTANCE);
     maxRowCount = Math.max(maxRowCount, await getQueueRow(page, 'TL-').count());
     await expect(getQueueRow(page, UNIT_IDS[0])).toBeInViewport({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [SCROLL_INTERVAL_MS] });
   return maxRowCount;
 };
 
